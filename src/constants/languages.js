@@ -1,0 +1,36 @@
+/** Each supported language code with the language's name in that language. */
+export const LANGUAGE_ENDONYMS = {
+  en: "English",
+  de: "Deutsch",
+  fr: "Français",
+  nl: "Nederlands",
+  it: "Italiano",
+  es: "Español",
+  pt: "Português",
+  hu: "Magyar",
+  el: "Ελληνικά",
+  cs: "Čeština",
+  pl: "Polski",
+  hr: "Hrvatski",
+  ro: "Română",
+  fi: "Suomi",
+  sv: "Svenska",
+  no: "Norsk",
+  da: "Dansk",
+  is: "Íslenska",
+  tr: "Türkçe",
+  ru: "Русский",
+  uk: "Українська",
+  ar: "العربية",
+  he: "עברית",
+  hi: "हिन्दी",
+  id: "Bahasa Indonesia",
+  vi: "Tiếng Việt",
+  th: "ไทย",
+  zh: "中文",
+  ja: "日本語",
+  ko: "한국어",
+};
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGE_ENDONYMS);
+export const RTL_LANGUAGE_CODES = ["ar", "he"];

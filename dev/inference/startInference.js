@@ -1,0 +1,63 @@
+import faceUrl from "../../assets/models/blazeface-short-range.tflite";
+import bodyUrl from "../../assets/models/movenet-lightning.tflite";
+import counterUrl from "../../assets/models/movenet-multipose.tflite";
+import { sleep } from "../preview/sleep";
+
+const MIN_INTERVAL_MS = 100;
+const MODEL_URLS = { body: bodyUrl, counter: counterUrl, face: faceUrl };
+
+let worker;
+
+function callWorker(request, transferables = []) {
+  worker ??= new Worker(new URL("./detectionWorker", window.location.href));
+  const { port1, port2 } = new MessageChannel();
+  worker.postMessage(request, [port2, ...transferables]);
+  return new Promise((resolve, reject) => {
+    worker.onerror = ({ message }) =>
+      reject(new Error(message ?? "detectionWorker failed to load"));
+    port1.onmessage = ({ data }) => {
+      port1.close();
+      if (data.errorMessage) reject(new Error(data.errorMessage));
+      else resolve(data.result);
+    };
+  });
+}
+
+/**
+ * Runs the real models on `readInput()`, which returns `{ imageData, threshold, aspectRatio }`, one
+ * frame at a time and at most at 10 Hz. Returns a function that stops.
+ */
+export function startInference({ readInput, onPoseFrame, onError }) {
+  let isRunning = true;
+
+  function reportError(code, { message }) {
+    if (isRunning) onError({ code, message });
+  }
+
+  async function processFrame() {
+    const { imageData, threshold, aspectRatio } = readInput();
+    const { data, width, height } = imageData;
+    const image = { pixels: new Uint8Array(data.buffer), width, height };
+    const parameters = { t: Date.now(), threshold, aspectRatio };
+    const request = { type: "detect", image, parameters };
+    const poseFrame = await callWorker(request, [data.buffer]);
+    if (isRunning) onPoseFrame(poseFrame);
+  }
+
+  async function processFrames() {
+    while (isRunning) {
+      await Promise.all([
+        processFrame().catch((error) => reportError("frame", error)),
+        sleep(MIN_INTERVAL_MS),
+      ]);
+    }
+  }
+
+  callWorker({ type: "start", modelUrls: MODEL_URLS }).then(
+    processFrames,
+    (error) => reportError("model", error),
+  );
+  return () => {
+    isRunning = false;
+  };
+}

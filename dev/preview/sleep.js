@@ -1,0 +1,2 @@
+export const sleep = (durationMs) =>
+  new Promise((resolve) => setTimeout(resolve, durationMs));

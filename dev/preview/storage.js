@@ -1,0 +1,69 @@
+import { createFakeFiles } from "../adapters/fakeFiles";
+import { createFakeKeyValueStore } from "../adapters/fakeKeyValueStore";
+import { consumeUrlParameter, observeOptions, optionsStore } from "./options";
+import { loadPersistedMap } from "./persistedMap";
+import { sleep } from "./sleep";
+
+const FREE_BYTES = 8 * 2 ** 30;
+const MIME_TYPES = { csv: "text/csv", jpg: "image/jpeg", mp4: "video/mp4" };
+const MISSING_FILE_URI = "data:,";
+const POLL_INTERVAL_MS = 100;
+const SETTINGS_KEY = "settings:v1";
+
+/** The fake `files`, persisted to IndexedDB, with blob: URLs. */
+export async function createPreviewFiles() {
+  const { entries, onChange } = await loadPersistedMap("pareido-files");
+  const objectUrls = new Map();
+  const files = createFakeFiles({
+    entries,
+    onChange(path) {
+      URL.revokeObjectURL(objectUrls.get(path));
+      objectUrls.delete(path);
+      onChange(path);
+    },
+  });
+  observeOptions(({ diskFull }) =>
+    files.setFreeBytes(diskFull ? 0 : FREE_BYTES),
+  );
+
+  function getUri(path) {
+    if (!entries.has(path)) return MISSING_FILE_URI;
+    if (!objectUrls.has(path)) {
+      const type = MIME_TYPES[path.split(".").at(-1)];
+      const blob = new Blob([files.readBytes(path)], { type });
+      objectUrls.set(path, URL.createObjectURL(blob));
+    }
+    return objectUrls.get(path);
+  }
+
+  return { ...files, getUri };
+}
+
+async function mergeUrlSettings(store) {
+  const settingsJson = consumeUrlParameter("settings");
+  if (settingsJson === null) return;
+  const storedSettings = JSON.parse(await store.getItem(SETTINGS_KEY));
+  const settings = { ...storedSettings, ...JSON.parse(settingsJson) };
+  await store.setItem(SETTINGS_KEY, JSON.stringify(settings));
+}
+
+/** The fake `keyValueStore`, persisted to IndexedDB. */
+export async function createPreviewKeyValueStore() {
+  const store = createFakeKeyValueStore(
+    await loadPersistedMap("pareido-values"),
+  );
+  await mergeUrlSettings(store);
+  store.setMutationHook((operation, key) => {
+    if (operation === "setItem" && optionsStore.getState().diskFull) {
+      throw new Error(`cannot write ${key}: diskFull is true`);
+    }
+  });
+
+  // Only the key listing is delayed, so that settings load and the capture index does not.
+  async function getAllKeys() {
+    while (optionsStore.getState().slowStorage) await sleep(POLL_INTERVAL_MS);
+    return store.getAllKeys();
+  }
+
+  return { ...store, getAllKeys };
+}

@@ -1,0 +1,36 @@
+const { expect, test: baseTest } = require("@playwright/test");
+const { createAppDriver } = require("./createAppDriver");
+
+// blob: and data: URLs have an empty hostname.
+const isExternal = (url) => !["", "localhost"].includes(url.hostname);
+
+const test = baseTest.extend({
+  safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
+
+  /** An app driver. The test fails on an uncaught page error or a request beyond localhost. */
+  async app({ context, page, safeAreaInsets }, runTest) {
+    const pageErrors = [];
+    const externalUrls = [];
+    page.on("pageerror", (error) =>
+      pageErrors.push(error.stack || String(error)),
+    );
+    await context.route(isExternal, (route) => {
+      externalUrls.push(route.request().url());
+      return route.abort();
+    });
+    await context.routeWebSocket(isExternal, (route) => {
+      externalUrls.push(route.url());
+    });
+    const devTools = await context.newCDPSession(page);
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", {
+      insets: safeAreaInsets,
+    });
+
+    await runTest(createAppDriver(page));
+
+    expect(pageErrors, "uncaught page errors").toEqual([]);
+    expect(externalUrls, "requests beyond localhost").toEqual([]);
+  },
+});
+
+module.exports = { expect, test };

@@ -36,7 +36,13 @@ export async function createPreviewFiles() {
     return objectUrls.get(path);
   }
 
-  return { ...files, getUri };
+  // Only listings are delayed, so that settings load and captures do not.
+  async function listDirectory(path) {
+    while (optionsStore.getState().slowStorage) await sleep(POLL_INTERVAL_MS);
+    return files.listDirectory(path);
+  }
+
+  return { ...files, getUri, listDirectory };
 }
 
 async function mergeUrlSettings(store) {
@@ -58,12 +64,5 @@ export async function createPreviewKeyValueStore() {
       throw new Error(`cannot write ${key}: diskFull is true`);
     }
   });
-
-  // Only the key listing is delayed, so that settings load and the capture index does not.
-  async function getAllKeys() {
-    while (optionsStore.getState().slowStorage) await sleep(POLL_INTERVAL_MS);
-    return store.getAllKeys();
-  }
-
-  return { ...store, getAllKeys };
+  return store;
 }

@@ -3,10 +3,12 @@ import { decodeReading, encodeReading } from "@/readings/readingCodec";
 
 export const TRACK_CHUNK_MS = 10000;
 const FIXED_POINT_SCALE = 10000;
+// Absorbs binary representation error: 0.57 * 10000 is 5699.999999999999.
+const ROUNDING_EPSILON = 1e-9;
 
 /** Rounds down, so that a decoded confidence is on the same side of every whole-percent threshold. */
 export function encodeFraction(value) {
-  return Math.floor(value * FIXED_POINT_SCALE);
+  return Math.floor(value * FIXED_POINT_SCALE + ROUNDING_EPSILON);
 }
 
 export function decodeFraction(value) {

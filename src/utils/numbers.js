@@ -1,0 +1,29 @@
+export function clampNumber(value, minimum, maximum) {
+  "worklet";
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+export function toPercent(fraction) {
+  "worklet";
+  return Math.round(fraction * 100);
+}
+
+/** Returns the integers from `first` to `last`, inclusive. */
+export function listIntegers(first, last) {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+}
+
+/** Returns the smallest and largest non-null value, or null when there is none. */
+export function findRange(values) {
+  const numbers = values.filter((value) => value !== null);
+  if (numbers.length === 0) return null;
+  return {
+    minimum: numbers.reduce((first, second) => Math.min(first, second)),
+    maximum: numbers.reduce((first, second) => Math.max(first, second)),
+  };
+}
+
+/** Rounds a fraction of at most four decimals down to a whole percent, without binary rounding error. */
+export function floorPercent(fraction) {
+  return Math.floor(Math.round(fraction * 10000) / 100);
+}

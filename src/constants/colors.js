@@ -3,6 +3,7 @@ const colors = {
   card: "#0F172A",
   control: "#1E293B",
   controlStrong: "#334155",
+  controlOverCamera: "rgba(30, 41, 59, 0.85)",
   track: "#475569",
 
   text: "#F8FAFC",

@@ -1,0 +1,5 @@
+import GalleryScreenContent from "@/components/gallery/GalleryScreenContent";
+
+export default function GalleryScreen() {
+  return <GalleryScreenContent />;
+}

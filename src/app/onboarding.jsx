@@ -1,0 +1,5 @@
+import FirstRunNotice from "@/components/onboarding/FirstRunNotice";
+
+export default function OnboardingScreen() {
+  return <FirstRunNotice />;
+}

@@ -1,0 +1,5 @@
+import AboutScreenContent from "@/components/settings/AboutScreenContent";
+
+export default function AboutScreen() {
+  return <AboutScreenContent />;
+}

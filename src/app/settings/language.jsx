@@ -1,0 +1,5 @@
+import LanguagePicker from "@/components/settings/LanguagePicker";
+
+export default function WordLanguageScreen() {
+  return <LanguagePicker />;
+}

@@ -1,0 +1,5 @@
+import LicenceList from "@/components/settings/LicenceList";
+
+export default function LicencesScreen() {
+  return <LicenceList />;
+}

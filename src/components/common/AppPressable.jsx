@@ -1,0 +1,18 @@
+import { Pressable } from "react-native";
+import commonStyles from "@/styles/common.styles";
+
+/** A Pressable with the button role, and the app's pressed and disabled appearance. */
+export default function AppPressable({ style, disabled = false, ...props }) {
+  return (
+    <Pressable
+      accessibilityRole="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && commonStyles.pressed,
+        disabled && commonStyles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}

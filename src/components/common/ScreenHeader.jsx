@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+import sizes from "@/constants/sizes";
+import { translate } from "@/i18n/translate";
+import commonStyles from "@/styles/common.styles";
+import { navigateBack } from "@/utils/navigation";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+
+/** `leading` replaces the back button. With a `subtitle` the title is smaller. */
+export default function ScreenHeader({ title, subtitle, leading, trailing }) {
+  return (
+    <View style={styles.header}>
+      {leading ?? (
+        <IconButton
+          icon="chevron-back"
+          label={translate("common.back")}
+          onPress={navigateBack}
+        />
+      )}
+      <View style={commonStyles.textColumn}>
+        {title !== undefined && (
+          <AppText
+            variant={subtitle ? "section" : "title"}
+            isCompact
+            numberOfLines={1}
+            adjustsFontSizeToFit={!subtitle}
+          >
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && (
+          <AppText variant="caption" isCompact numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: sizes.md,
+    paddingHorizontal: sizes.lg,
+    paddingVertical: sizes.sm,
+  },
+});

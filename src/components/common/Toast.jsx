@@ -1,0 +1,98 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Icon from "@/components/icons/Icon";
+import colors from "@/constants/colors";
+import sizes from "@/constants/sizes";
+import { useEntranceProgress } from "@/hooks/useEntranceProgress";
+import { useServices } from "@/hooks/useServices";
+import { translate } from "@/i18n/translate";
+import commonStyles from "@/styles/common.styles";
+import { openCapture } from "@/utils/navigation";
+import AppPressable from "./AppPressable";
+import AppText from "./AppText";
+import StoredImage from "./StoredImage";
+
+const SLIDE_DISTANCE = 12;
+
+function getToastAction({ capture, linksToSettings }, adapters) {
+  if (capture)
+    return {
+      title: translate("toasts.view"),
+      onPress: () => openCapture(capture.id),
+    };
+  if (linksToSettings)
+    return {
+      title: translate("common.openSettings"),
+      onPress: () => adapters.permissions.openSettings(),
+    };
+  return null;
+}
+
+export default function Toast({ toast }) {
+  const { adapters, toasts } = useServices();
+  const message = translate(toast.messageKey);
+  const action = getToastAction(toast, adapters);
+  const progress = useEntranceProgress();
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.value,
+    transform: [{ translateY: (progress.value - 1) * SLIDE_DISTANCE }],
+  }));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  function handlePress() {
+    toasts.dismissToast();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View accessibilityRole="alert" style={entranceStyle}>
+      <AppPressable onPress={handlePress} style={styles.toast}>
+        {toast.capture ? (
+          <StoredImage
+            path={toast.capture.thumbPath}
+            style={styles.thumbnail}
+          />
+        ) : (
+          <Icon
+            name={toast.isError ? "alert-circle" : "checkmark-circle"}
+            color={toast.isError ? colors.emf : colors.lock}
+          />
+        )}
+        <AppText variant="label" isCompact style={commonStyles.fill}>
+          {message}
+        </AppText>
+        {action && (
+          <AppText
+            variant="label"
+            isCompact
+            color={colors.primaryOnDark}
+            style={styles.action}
+          >
+            {action.title}
+          </AppText>
+        )}
+      </AppPressable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    minHeight: sizes.buttonHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: sizes.md,
+    paddingHorizontal: sizes.md,
+    paddingVertical: sizes.sm,
+    borderWidth: 1,
+    borderColor: colors.controlStrong,
+    borderRadius: sizes.radiusLg,
+    backgroundColor: colors.control,
+  },
+  thumbnail: { width: 40, height: 40, borderRadius: sizes.radiusSm },
+  action: { maxWidth: "42%", textAlign: "center" },
+});

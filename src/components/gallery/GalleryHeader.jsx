@@ -1,0 +1,58 @@
+import { StyleSheet } from "react-native";
+import IconButton from "@/components/common/IconButton";
+import ScreenHeader from "@/components/common/ScreenHeader";
+import colors from "@/constants/colors";
+import sizes from "@/constants/sizes";
+import { translate } from "@/i18n/translate";
+
+export default function GalleryHeader({
+  selectedIds,
+  canSelect,
+  onStartSelection,
+  onEndSelection,
+  onDelete,
+}) {
+  if (selectedIds) {
+    return (
+      <ScreenHeader
+        title={translate("gallery.selected", { count: selectedIds.length })}
+        leading={
+          <IconButton
+            icon="close"
+            label={translate("gallery.cancelSelection")}
+            onPress={onEndSelection}
+          />
+        }
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            color={colors.destructiveText}
+            label={translate("gallery.deleteSelection")}
+            disabled={selectedIds.length === 0}
+            onPress={onDelete}
+          />
+        }
+      />
+    );
+  }
+  const selectTitle = translate("gallery.select");
+  return (
+    <ScreenHeader
+      title={translate("gallery.title")}
+      trailing={
+        canSelect && (
+          <IconButton
+            text={selectTitle}
+            label={selectTitle}
+            onPress={onStartSelection}
+            style={styles.selectButton}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  selectButton: { paddingHorizontal: sizes.lg },
+});

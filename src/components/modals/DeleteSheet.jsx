@@ -1,0 +1,25 @@
+import { useServices } from "@/hooks/useServices";
+import { translate } from "@/i18n/translate";
+import ConfirmSheet from "./ConfirmSheet";
+
+/** `onConfirmed` runs as the deletion starts; a failure is reported in a toast. */
+export default function DeleteSheet({ captureIds, onConfirmed, onClose }) {
+  const { captureActions } = useServices();
+  const keyPrefix =
+    captureIds.length === 1 ? "deletion.single" : "deletion.multiple";
+
+  function handleConfirm() {
+    onConfirmed();
+    captureActions.deleteCaptures(captureIds);
+  }
+
+  return (
+    <ConfirmSheet
+      title={translate(`${keyPrefix}Title`, { count: captureIds.length })}
+      body={translate(`${keyPrefix}Body`)}
+      confirmTitle={translate("common.delete")}
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    />
+  );
+}

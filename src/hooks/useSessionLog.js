@@ -1,0 +1,59 @@
+import { useEffect, useMemo, useState } from "react";
+import { readSessionEvents } from "@/repositories/sessionLogRepository";
+import { buildLogRows } from "@/sessionLog/buildLogRows";
+import { listLogMinutes } from "@/sessionLog/logTime";
+import { useServices } from "./useServices";
+
+const PAGE_ROW_COUNT = 30;
+const MIN_BATCH_MINUTES = 2;
+const MAX_BATCH_MINUTES = 16;
+
+/** Returns the log rows that match `filter`. Later minutes are read only as `loadMoreRows()` needs them. */
+export function useSessionLog(capture, filter) {
+  const { adapters } = useServices();
+  const [{ events, minuteCount, hasError }, setLog] = useState({
+    events: [],
+    minuteCount: 0,
+    hasError: false,
+  });
+  const [targetRowCount, setTargetRowCount] = useState(1);
+  const rows = useMemo(() => buildLogRows(events, filter), [events, filter]);
+  const isLoading =
+    !hasError &&
+    rows.length < targetRowCount &&
+    minuteCount < listLogMinutes(capture).length;
+
+  useEffect(() => {
+    if (!isLoading) return undefined;
+    let isCurrent = true;
+    // Batches grow, so that a rare kind is found in a long log with few renders.
+    const batchSize = Math.min(
+      MAX_BATCH_MINUTES,
+      Math.max(MIN_BATCH_MINUTES, minuteCount),
+    );
+    const minutes = listLogMinutes(capture).slice(
+      minuteCount,
+      minuteCount + batchSize,
+    );
+    readSessionEvents(adapters, capture, minutes).then(
+      (batch) =>
+        isCurrent &&
+        setLog({
+          events: [...events, ...batch],
+          minuteCount: minuteCount + batchSize,
+          hasError: false,
+        }),
+      () => isCurrent && setLog({ events, minuteCount, hasError: true }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [adapters, capture, events, minuteCount, isLoading]);
+
+  return {
+    rows,
+    isLoading,
+    hasError,
+    loadMoreRows: () => setTargetRowCount(rows.length + PAGE_ROW_COUNT),
+  };
+}

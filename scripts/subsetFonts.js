@@ -27,6 +27,9 @@ const PRINTABLE_ASCII = String.fromCharCode(
 // Right-to-left text displays "≥" with the glyph of "≤".
 const SHARED_CHARACTERS = `${PRINTABLE_ASCII}${MISSING_VALUE}µ²≥≤`;
 
+/** Hangul is only drawn as whole syllables. */
+const HANGUL_JAMO = /[\u1100-\u11FF]/g;
+
 /** OpenType name records that hold the licence text and its URL. */
 const LICENSE_NAME_IDS = [13, 14];
 
@@ -38,10 +41,12 @@ function readJson(filePath) {
 
 /** Returns a string that contains every character the overlay can draw in `language`. */
 function readLanguageText(language) {
-  return JSON.stringify([
+  const text = JSON.stringify([
     readJson(`assets/vocabulary/${language}.json`),
     readJson(`src/i18n/locales/${language}.json`).overlay,
   ]);
+  // The shaper decomposes some characters, such as Thai SARA AM, and needs the glyphs of their parts.
+  return text + text.normalize("NFKD").replace(HANGUL_JAMO, "");
 }
 
 /** A script's font serves only its own language; the panel and word fonts are fallbacks for all. */

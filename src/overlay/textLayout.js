@@ -22,6 +22,12 @@ export function getFontFamilies(family, language) {
   );
 }
 
+/** Inserts U+2060 WORD JOINER between Hangul syllables, where Unicode otherwise allows a line break. */
+function joinHangulWords(text) {
+  "worklet";
+  return text.replace(/[\uAC00-\uD7A3](?=[\uAC00-\uD7A3])/g, "$&\u2060");
+}
+
 /** Narrows `paragraph` as far as its line count allows, so that no line is much shorter than the others. */
 function balanceLines(paragraph, lineCount) {
   "worklet";
@@ -47,7 +53,7 @@ function createTextLayout(resources, text, style, language) {
     heightMultiplier: LINE_HEIGHT_EM,
     locale: language,
   });
-  builder.addText(text);
+  builder.addText(joinHangulWords(text));
   const paragraph = builder.build();
   paragraph.layout(style.maxWidth ?? UNWRAPPED_WIDTH);
   const lineCount = paragraph.getLineMetrics().length;

@@ -27,8 +27,8 @@ float computeRadiusSquared(float2 position) {
 const THERMAL_SOURCE = `
 half4 main(float2 position) {
   float luma = 0.25 * (
-    sampleLuma(position + float2(0.9, 0.35)) + sampleLuma(position - float2(0.9, 0.35)) +
-    sampleLuma(position + float2(-0.35, 0.9)) + sampleLuma(position - float2(-0.35, 0.9)));
+    sampleLuma(position + float2(0.55, 0.2)) + sampleLuma(position - float2(0.55, 0.2)) +
+    sampleLuma(position + float2(-0.2, 0.55)) + sampleLuma(position - float2(-0.2, 0.55)));
   // The curve spreads the dark tones of an unlit room over more of the six palette segments.
   float level = 6.0 * 1.6 * luma / (1.0 + 0.6 * luma);
   float3 color = mix(float3(0.01, 0.0, 0.09), float3(0.12, 0.02, 0.38), saturate(level));

@@ -10,17 +10,12 @@ const PHOTO_QUALITY = 92;
 /** On a GPU surface, the shader of an image with a longer side than this may draw nothing. */
 const MAX_TEXTURE_SIZE = 8192;
 
-function createPhotoSurface(sourceSize, width, height) {
+function createOffscreenSurface(width, height) {
   "worklet";
-  const fitsTexture =
-    Math.max(sourceSize.width, sourceSize.height) <= MAX_TEXTURE_SIZE;
-  const gpuSurface = fitsTexture
-    ? Skia.Surface.MakeOffscreen(width, height)
-    : null;
-  return gpuSurface ?? Skia.Surface.Make(width, height);
+  return Skia.Surface.MakeOffscreen(width, height);
 }
 
-function renderPhoto(photoData, resources, job) {
+function renderPhoto(photoData, resources, job, createGpuSurface) {
   "worklet";
   const image = Skia.Image.MakeImageFromEncoded(photoData);
   if (!image) throw new Error("photoData is not a decodable image");
@@ -30,9 +25,12 @@ function renderPhoto(photoData, resources, job) {
     const sourceSize = getUprightSize(source);
     const { width, height } = computeCropSize(sourceSize, job.aspectRatio);
     const frame = { width, height, timeMs: job.timeMs };
-    return renderImage(
-      createPhotoSurface(sourceSize, width, height),
-      (canvas) => drawFrame(canvas, resources, source, job.overlayState, frame),
+    const fitsTexture =
+      Math.max(sourceSize.width, sourceSize.height) <= MAX_TEXTURE_SIZE;
+    const gpuSurface = fitsTexture ? createGpuSurface(width, height) : null;
+    const surface = gpuSurface ?? Skia.Surface.Make(width, height);
+    return renderImage(surface, (canvas) =>
+      drawFrame(canvas, resources, source, job.overlayState, frame),
     );
   } finally {
     image.dispose();
@@ -43,10 +41,24 @@ function renderPhoto(photoData, resources, job) {
  * Crops the JPEG in `photoData` (SkData, disposed by the caller) to `job.aspectRatio` at full
  * resolution and draws `job.overlayState` at `job.timeMs` into it. Returns `{ photo, thumbnail }`,
  * each the result of `encodeImage(image, ImageFormat.JPEG, quality)`.
+ *
+ * The optional `createGpuSurface(width, height)` replaces Skia.Surface.MakeOffscreen, each call of
+ * which leaks a WebGL context on CanvasKit. When it returns null, a CPU surface is used.
  */
-export function compositePhoto(photoData, resources, job, encodeImage) {
+export function compositePhoto(
+  photoData,
+  resources,
+  job,
+  encodeImage,
+  createGpuSurface,
+) {
   "worklet";
-  const image = renderPhoto(photoData, resources, job);
+  const image = renderPhoto(
+    photoData,
+    resources,
+    job,
+    createGpuSurface ?? createOffscreenSurface,
+  );
   try {
     return {
       photo: encodeJpeg(image, PHOTO_QUALITY, encodeImage),

@@ -29,10 +29,23 @@ function importScripts(scriptPath) {
   globalThis.ModuleFactory = evaluateScript(...Object.values(scope));
 }
 
-function loadRuntime() {
+function printRuntimeError(line) {
+  if (!/^(INFO|WARNING):/.test(line)) console.error(line);
+}
+
+async function loadRuntime() {
   globalThis.self ??= globalThis;
   globalThis.importScripts = importScripts;
-  return loadLiteRt(WASM_DIRECTORY);
+  globalThis.Module = { printErr: printRuntimeError };
+  // loadLiteRt always probes for WebGPU, which Node lacks, and has no option against the warning.
+  const { warn } = console;
+  console.warn = () => {};
+  try {
+    await loadLiteRt(WASM_DIRECTORY);
+  } finally {
+    console.warn = warn;
+    delete globalThis.importScripts;
+  }
 }
 
 function loadModel(fileName) {

@@ -4,20 +4,38 @@ import {
   computeBounds,
   expandToRatio,
   padBox,
+  resizeBox,
 } from "@/detection/boxes";
 import { createTensor, fillTensor } from "@/detection/tensors";
 
 const INPUT_SIZE = 192;
 
+/** Black border around the region, which keeps the figure away from the edges of the input. */
+const INPUT_PADDING = 0.02;
+
 /** A joint with a confidence below this fraction of the score does not extend the pose's box. */
 const BOX_CONFIDENCE_RATIO = 0.5;
 
-/** Joints lie inside the outline of a figure: the head extends above the eyes. */
-const BOX_PADDING = 0.08;
+/** Distance from the outermost joints to the outline of a figure, in fractions of its longer side. */
+const BOX_PADDING_X = 0.04;
+const BOX_PADDING_Y = 0.08;
 
 export function createBodyInput() {
   "worklet";
   return createTensor(INPUT_SIZE, INPUT_SIZE);
+}
+
+function computePoseBox(joints, score) {
+  "worklet";
+  const bounds = computeBounds(
+    joints.filter((joint) => joint.confidence >= score * BOX_CONFIDENCE_RATIO),
+  );
+  const longerSide = Math.max(bounds.w, bounds.h);
+  return resizeBox(
+    bounds,
+    bounds.w + 2 * BOX_PADDING_X * longerSide,
+    bounds.h + 2 * BOX_PADDING_Y * longerSide,
+  );
 }
 
 /**
@@ -26,7 +44,7 @@ export function createBodyInput() {
  */
 export function estimatePose(model, input, frame, region) {
   "worklet";
-  const square = expandToRatio(region, 1);
+  const square = padBox(expandToRatio(region, 1), INPUT_PADDING);
   fillTensor(input, frame, square, region);
   const output = model.runSync([input.data])[0];
 
@@ -39,12 +57,6 @@ export function estimatePose(model, input, frame, region) {
   }));
   const score =
     joints.reduce((sum, joint) => sum + joint.confidence, 0) / joints.length;
-  const bounds = computeBounds(
-    joints.filter((joint) => joint.confidence >= score * BOX_CONFIDENCE_RATIO),
-  );
-  return {
-    score,
-    box: clipBox(padBox(bounds, BOX_PADDING), frame.crop),
-    joints,
-  };
+  const box = clipBox(computePoseBox(joints, score), frame.crop);
+  return { score, box, joints };
 }

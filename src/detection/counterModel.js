@@ -10,6 +10,11 @@ import { createTensor, fillTensor } from "@/detection/tensors";
 const INPUT_WIDTH = 160;
 const INPUT_HEIGHT = 256;
 
+const MIN_COUNT_SCORE = 0.2;
+
+/** The model always outputs six boxes. Below this score they are noise and not worth searching. */
+const MIN_CANDIDATE_SCORE = 0.1;
+
 // An output row is 17 × (y, x, confidence), then ymin, xmin, ymax, xmax, score.
 const ROW_LENGTH = 56;
 const BOX_OFFSET = 51;
@@ -19,8 +24,8 @@ export function createCounterInput() {
   return createTensor(INPUT_WIDTH, INPUT_HEIGHT);
 }
 
-/** Runs MoveNet MultiPose on the visible crop. Returns `{ box, score }` detections in pixels, best first. */
-export function detectPeople(model, input, frame) {
+/** Returns `{ box, score }` detections in pixels, best first. */
+function detectPeople(model, input, frame) {
   "worklet";
   const region = expandToRatio(frame.crop, INPUT_WIDTH / INPUT_HEIGHT);
   fillTensor(input, frame, region, frame.crop);
@@ -38,4 +43,22 @@ export function detectPeople(model, input, frame) {
       detections.push({ box, score: output[offset + 4] });
   }
   return detections.sort((first, second) => second.score - first.score);
+}
+
+/**
+ * Runs MoveNet MultiPose on the visible crop. Returns the counted people's `boxes`, best first, and
+ * `bestBox`, which may be below the count threshold or null. Units are pixels.
+ */
+export function countPeople(model, input, frame) {
+  "worklet";
+  const detections = detectPeople(model, input, frame);
+  const candidate = detections.find(
+    ({ score }) => score >= MIN_CANDIDATE_SCORE,
+  );
+  return {
+    boxes: detections
+      .filter(({ score }) => score >= MIN_COUNT_SCORE)
+      .map(({ box }) => box),
+    bestBox: candidate ? candidate.box : null,
+  };
 }

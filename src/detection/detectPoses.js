@@ -1,6 +1,6 @@
 import { createBodyInput, estimatePose } from "@/detection/bodyModel";
 import { clampValue, computeArea, normalizeBox } from "@/detection/boxes";
-import { createCounterInput, detectPeople } from "@/detection/counterModel";
+import { countPeople, createCounterInput } from "@/detection/counterModel";
 import { createFaceInput, locateFace } from "@/detection/faceModel";
 import { createFrame } from "@/detection/frame";
 import { assignIds, createIdRegistry } from "@/detection/personIds";
@@ -8,7 +8,7 @@ import { isQualifying } from "@/detection/qualification";
 import {
   advanceSearch,
   createSearch,
-  getSearchRegion,
+  selectSearchRegion,
 } from "@/detection/search";
 import {
   createTrack,
@@ -17,7 +17,6 @@ import {
   isTrackLost,
 } from "@/detection/tracks";
 
-const MIN_COUNT_SCORE = 0.2;
 const MAX_TRACK_COUNT = 5;
 const MAX_COUNT_INTERVAL_MS = 600;
 const MAX_UPDATE_INTERVAL_MS = 3000;
@@ -59,16 +58,15 @@ function isCountDue(lastCount, t, intervalMs) {
 }
 
 /** Runs the counter, then starts a track on each counted person. */
-function countPeople(models, frame, state, t) {
+function restartTracks(models, frame, state, t) {
   "worklet";
-  const detections = detectPeople(models.counter, state.inputs.counter, frame);
-  const counted = detections.filter(({ score }) => score >= MIN_COUNT_SCORE);
-  state.lastCount = {
-    t,
-    peopleCount: counted.length,
-    bestBox: detections[0]?.box ?? null,
-  };
-  state.tracks = counted.slice(0, MAX_TRACK_COUNT).map(({ box }) => {
+  const { boxes, bestBox } = countPeople(
+    models.counter,
+    state.inputs.counter,
+    frame,
+  );
+  state.lastCount = { t, peopleCount: boxes.length, bestBox };
+  state.tracks = boxes.slice(0, MAX_TRACK_COUNT).map((box) => {
     const region = getPersonRegion(box);
     return createTrack(
       region,
@@ -76,7 +74,7 @@ function countPeople(models, frame, state, t) {
     );
   });
   // The next search starts at the counter's best box, where a person who is no longer counted is found.
-  if (counted.length > 0) state.search = createSearch();
+  if (boxes.length > 0) state.search = createSearch();
 }
 
 function updateTracks(models, frame, state) {
@@ -90,17 +88,13 @@ function updateTracks(models, frame, state) {
 function searchForPose(models, frame, state, threshold) {
   "worklet";
   const { bestBox } = state.lastCount;
-  const region = getSearchRegion(
+  const region = selectSearchRegion(
     state.search,
     frame.crop,
     bestBox && getPersonRegion(bestBox),
   );
   const pose = estimatePose(models.body, state.inputs.body, frame, region);
-  state.search = advanceSearch(
-    state.search,
-    region,
-    isQualifying(pose, threshold),
-  );
+  advanceSearch(state.search, isQualifying(pose, threshold));
   return pose;
 }
 
@@ -158,10 +152,10 @@ export function detectPoses(models, image, state, options) {
   state.geometryKey = geometryKey;
 
   if (isCountDue(state.lastCount, t, intervalMs)) {
-    countPeople(models, frame, state, t);
+    restartTracks(models, frame, state, t);
   } else {
     updateTracks(models, frame, state);
-    if (state.tracks.some(isTrackLost)) countPeople(models, frame, state, t);
+    if (state.tracks.some(isTrackLost)) restartTracks(models, frame, state, t);
   }
 
   const isCounted = state.tracks.length > 0;

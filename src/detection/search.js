@@ -1,37 +1,42 @@
 import { LOCK_FRAME_COUNT } from "@/constants/locks";
 import { denormalizeBox } from "@/detection/boxes";
 
-/** Regions in fractions of the visible crop, largest first. */
+/** Regions in fractions of the visible crop. Narrow strips are first because they yield the tallest figures. */
 const TILES = [
+  { x: 0.2, y: 0, w: 0.6, h: 1 },
+  { x: 0, y: 0, w: 0.6, h: 1 },
+  { x: 0.4, y: 0, w: 0.6, h: 1 },
+  { x: 0.1, y: 0, w: 0.8, h: 1 },
+  { x: 0, y: 0, w: 0.8, h: 1 },
+  { x: 0.2, y: 0, w: 0.8, h: 1 },
   { x: 0, y: 0, w: 1, h: 1 },
-  { x: 0, y: 0.2, w: 1, h: 0.6 },
-  { x: 0, y: 0, w: 1, h: 0.6 },
-  { x: 0, y: 0.4, w: 1, h: 0.6 },
-  { x: 0, y: 0.1, w: 0.6, h: 0.5 },
-  { x: 0.4, y: 0.1, w: 0.6, h: 0.5 },
-  { x: 0, y: 0.4, w: 0.6, h: 0.5 },
-  { x: 0.4, y: 0.4, w: 0.6, h: 0.5 },
+  { x: 0, y: 0, w: 1, h: 0.75 },
+  { x: 0, y: 0.25, w: 1, h: 0.75 },
 ];
 
-/** `retryCount` is the number of failing updates after which the search still stays on `region`. */
+/**
+ * `queue` holds the remaining regions of the current sweep, in pixels.
+ * `retryCount` is the number of failing updates that its first region may still have.
+ */
 export function createSearch() {
   "worklet";
-  return { step: 0, region: null, retryCount: 0 };
+  return { queue: [], retryCount: 0 };
 }
 
-/** Returns the region for this update. Step 0 is `candidateRegion`, or the whole crop when that is null. */
-export function getSearchRegion(search, crop, candidateRegion) {
+/** Returns this update's region. A new sweep starts with `candidateRegion`, unless that is null. */
+export function selectSearchRegion(search, crop, candidateRegion) {
   "worklet";
-  if (search.region) return search.region;
-  if (search.step === 0) return candidateRegion ?? crop;
-  return denormalizeBox(TILES[search.step - 1], crop);
+  if (search.queue.length === 0) {
+    search.queue = TILES.map((tile) => denormalizeBox(tile, crop));
+    if (candidateRegion) search.queue.unshift(candidateRegion);
+  }
+  return search.queue[0];
 }
 
-/** Returns the search after an update on `region`. A qualifying region is retained for as long as its lock would be. */
-export function advanceSearch(search, region, hasQualified) {
+/** Records this update's result. The search stays on a qualifying region until its lock would close. */
+export function advanceSearch(search, hasQualified) {
   "worklet";
-  const { step, retryCount } = search;
-  if (hasQualified) return { step, region, retryCount: LOCK_FRAME_COUNT - 1 };
-  if (retryCount > 0) return { step, region, retryCount: retryCount - 1 };
-  return { step: (step + 1) % (TILES.length + 1), region: null, retryCount: 0 };
+  if (hasQualified) search.retryCount = LOCK_FRAME_COUNT - 1;
+  else if (search.retryCount > 0) search.retryCount -= 1;
+  else search.queue.shift();
 }

@@ -1,6 +1,7 @@
 import { padBox } from "@/detection/boxes";
 
-const REGION_PADDING = 0.06;
+/** Leaves room for one update of motion, and little enough to hide a neighbouring person. */
+const REGION_PADDING = 0.04;
 
 /** A person is lost when their score falls below this fraction of their score at the last count. */
 const LOST_SCORE_RATIO = 0.6;

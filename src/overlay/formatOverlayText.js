@@ -1,10 +1,11 @@
 import { MAX_PEOPLE_COUNT } from "@/constants/locks";
 import { MISSING_VALUE } from "@/constants/overlay";
 import { computeForm } from "@/detection/qualification";
+import { toPercent } from "@/utils/numbers";
 
 function formatPercent(fraction) {
   "worklet";
-  return String(Math.round(fraction * 100));
+  return String(toPercent(fraction));
 }
 
 function formatMeasurement(value, fractionDigits, suffix) {

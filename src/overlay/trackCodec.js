@@ -1,10 +1,10 @@
 import { JOINT_NAMES } from "@/constants/joints";
 import { decodeReading, encodeReading } from "@/readings/readingCodec";
+import { ROUNDING_EPSILON } from "@/utils/numbers";
+import { parseJson } from "@/utils/parseJson";
 
 export const TRACK_CHUNK_MS = 10000;
 const FIXED_POINT_SCALE = 10000;
-// Absorbs binary representation error: 0.57 * 10000 is 5699.999999999999.
-const ROUNDING_EPSILON = 1e-9;
 
 /** Rounds down, so that a decoded confidence is on the same side of every whole-percent threshold. */
 export function encodeFraction(value) {
@@ -95,13 +95,12 @@ export function getTrackChunkIndex(trackTimeMs) {
 }
 
 /**
- * Returns the `{ t, fields }` entries of a chunk in time order, or none when `chunkText` is null.
+ * Returns the `{ t, fields }` entries of a chunk in time order, or none when `chunkText` is null or corrupt.
  * The first entry holds a complete OverlayState; each later one holds the fields that changed.
  */
 export function parseTrackChunk(chunkText) {
   "worklet";
-  if (chunkText === null) return [];
-  return JSON.parse(chunkText).map(([t, encoded]) => ({
+  return (parseJson(chunkText) ?? []).map(([t, encoded]) => ({
     t,
     fields: decodeOverlayFields(encoded, t),
   }));

@@ -2,13 +2,17 @@ import { LOCK_FRAME_COUNT } from "@/constants/locks";
 import { computeLockReason } from "@/detection/locks";
 import { computeMaxThreshold, isQualifying } from "@/detection/qualification";
 
-/** Returns the highest threshold at which the person qualifies in every one of `frames`. */
-function computeWindowThreshold(frames, personId) {
-  const thresholds = frames.map(({ persons }) => {
-    const person = persons.find(({ id }) => id === personId);
-    return person ? computeMaxThreshold(person) : 0;
-  });
-  return Math.min(...thresholds);
+/** Returns the person's peak score in `frames`, and the highest threshold at which they qualify in all of them. */
+function measureWindow(frames, personId) {
+  const samples = frames.map(({ persons }) =>
+    persons.find(({ id }) => id === personId),
+  );
+  return {
+    peakScore: Math.max(...samples.map((person) => person?.score ?? 0)),
+    maxThreshold: Math.min(
+      ...samples.map((person) => (person ? computeMaxThreshold(person) : 0)),
+    ),
+  };
 }
 
 /**
@@ -40,10 +44,13 @@ export function createLockLogger() {
     const events = closeLocks(t, lockedPersons);
 
     for (const person of lockedPersons) {
-      const maxThreshold = computeWindowThreshold(recentFrames, person.id);
+      const { peakScore, maxThreshold } = measureWindow(
+        recentFrames,
+        person.id,
+      );
       const openLock = openLocks.get(person.id);
       if (openLock) {
-        openLock.form = Math.max(openLock.form, person.score);
+        openLock.form = Math.max(openLock.form, peakScore);
         openLock.maxThreshold = Math.max(openLock.maxThreshold, maxThreshold);
       } else if (isQualifying(person, threshold)) {
         const lockId = nextLockId++;
@@ -51,7 +58,7 @@ export function createLockLogger() {
         openLocks.set(person.id, {
           lockId,
           startT,
-          form: person.score,
+          form: peakScore,
           maxThreshold,
         });
         events.push({

@@ -1,3 +1,6 @@
+/** Absorbs binary representation error: 0.57 * 100 is 56.99999999999999. */
+export const ROUNDING_EPSILON = 1e-9;
+
 export function clampNumber(value, minimum, maximum) {
   "worklet";
   return Math.min(maximum, Math.max(minimum, value));
@@ -5,7 +8,7 @@ export function clampNumber(value, minimum, maximum) {
 
 export function toPercent(fraction) {
   "worklet";
-  return Math.round(fraction * 100);
+  return Math.round(fraction * 100 + ROUNDING_EPSILON);
 }
 
 /** Returns the integers from `first` to `last`, inclusive. */
@@ -23,7 +26,6 @@ export function findRange(values) {
   };
 }
 
-/** Rounds a fraction of at most four decimals down to a whole percent, without binary rounding error. */
 export function floorPercent(fraction) {
-  return Math.floor(Math.round(fraction * 10000) / 100);
+  return Math.floor(fraction * 100 + ROUNDING_EPSILON);
 }

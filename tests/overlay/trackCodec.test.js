@@ -62,3 +62,7 @@ test.each([
 test("a missing chunk has no entries", () => {
   expect(parseTrackChunk(null)).toEqual([]);
 });
+
+test("a corrupt chunk has no entries, so that it cannot block an export", () => {
+  expect(parseTrackChunk('[[0,{"look":')).toEqual([]);
+});

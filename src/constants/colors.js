@@ -26,7 +26,7 @@ const colors = {
   destructiveText: "#F87171",
 
   panel: "rgba(2, 6, 23, 0.7)",
-  scrim: "rgba(2, 6, 23, 0.82)",
+  scrim: "rgba(2, 6, 23, 0.92)",
   scrimClear: "rgba(2, 6, 23, 0)",
   backdrop: "rgba(0, 0, 0, 0.6)",
 

@@ -12,6 +12,7 @@ import { formatPercent } from "@/i18n/formatValues";
 import { translate } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import CaptureButtons from "./CaptureButtons";
+import ProcessingNotice from "./ProcessingNotice";
 
 export default function CameraControls({ onLayout }) {
   const insets = useSafeAreaInsets();
@@ -32,6 +33,7 @@ export default function CameraControls({ onLayout }) {
         locations={[0, 0.2, 0.85]}
         style={styles.scrim}
       />
+      <ProcessingNotice />
       <View style={[commonStyles.row, styles.thresholdRow]}>
         <AppText variant="label" isCompact aria-hidden>
           {translate("settings.threshold")}

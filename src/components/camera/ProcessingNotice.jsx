@@ -29,7 +29,9 @@ export default function ProcessingNotice() {
 
 const styles = StyleSheet.create({
   notice: {
-    minHeight: 34,
+    alignSelf: "center",
+    minHeight: 30,
+    marginTop: sizes.xs,
     gap: sizes.sm,
     paddingHorizontal: sizes.md,
     borderRadius: sizes.radiusFull,

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   },
   cell: {
     flexGrow: 1,
-    minWidth: 100,
+    flexBasis: 100,
     alignItems: "flex-start",
     gap: sizes.xxs,
   },

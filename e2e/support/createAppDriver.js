@@ -1,10 +1,31 @@
+const { expect } = require("@playwright/test");
+
+const PROCESSING_TIMEOUT_MS = 300_000;
+
 /** Returns functions that control the preview in `page` and read what it has stored. */
 function createAppDriver(page) {
   const waitForPreview = () => page.waitForFunction(() => window.preview);
   const flushStorage = () =>
     page.evaluate(() => window.preview?.flushStorage());
 
+  /** Resolves with the whole key-value store as an object of strings. */
+  const readStoredValues = () =>
+    page.evaluate(() =>
+      Object.fromEntries(window.preview.adapters.keyValueStore.entries),
+    );
+
+  /** Resolves with the stored Capture rows, newest first. */
+  async function listCaptures() {
+    return Object.entries(await readStoredValues())
+      .filter(([key]) => key.startsWith("capture:v1:"))
+      .map(([, json]) => JSON.parse(json))
+      .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+  }
+
   return {
+    listCaptures,
+    readStoredValues,
+
     /** Opens `path` past the first-run notice. Other fields are the options in docs/preview.md. */
     async open({ path = "/", settings, ...options } = {}) {
       const query = new URLSearchParams({
@@ -58,20 +79,14 @@ function createAppDriver(page) {
       return Buffer.from(bytes);
     },
 
-    /** Resolves with the whole key-value store as an object of strings. */
-    readStoredValues: () =>
-      page.evaluate(() =>
-        Object.fromEntries(window.preview.adapters.keyValueStore.entries),
-      ),
-
-    /** Resolves with the stored Capture rows, newest first. */
-    async listCaptures() {
-      return Object.entries(await this.readStoredValues())
-        .filter(([key]) => key.startsWith("capture:v1:"))
-        .map(([, json]) => JSON.parse(json))
-        .sort((first, second) =>
-          second.createdAt.localeCompare(first.createdAt),
-        );
+    /** Resolves with the newest Capture once it has `status`. */
+    async waitForCapture(status = "ready") {
+      await expect
+        .poll(async () => (await listCaptures())[0]?.status, {
+          timeout: PROCESSING_TIMEOUT_MS,
+        })
+        .toBe(status);
+      return (await listCaptures())[0];
     },
   };
 }

@@ -7,8 +7,8 @@ const isExternal = (url) => !["", "localhost"].includes(url.hostname);
 const test = baseTest.extend({
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
-  /** An app driver. The test fails on an uncaught page error or a request beyond localhost. */
-  async app({ context, page, safeAreaInsets }, runTest) {
+  /** Adds safe-area insets, and fails the test on an uncaught page error or a request beyond localhost. */
+  async page({ context, page, safeAreaInsets }, runTest) {
     const pageErrors = [];
     const externalUrls = [];
     page.on("pageerror", (error) =>
@@ -26,11 +26,13 @@ const test = baseTest.extend({
       insets: safeAreaInsets,
     });
 
-    await runTest(createAppDriver(page));
+    await runTest(page);
 
     expect(pageErrors, "uncaught page errors").toEqual([]);
     expect(externalUrls, "requests beyond localhost").toEqual([]);
   },
+
+  app: ({ page }, runTest) => runTest(createAppDriver(page)),
 });
 
 module.exports = { expect, test };

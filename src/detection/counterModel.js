@@ -46,19 +46,21 @@ function detectPeople(model, input, frame) {
 }
 
 /**
- * Runs MoveNet MultiPose on the visible crop. Returns the counted people's `boxes`, best first, and
- * `bestBox`, which may be below the count threshold or null. Units are pixels.
+ * Runs MoveNet MultiPose on the visible crop. Returns, in pixels:
+ *
+ * - `boxes`: the counted people, best first.
+ * - `bestBox`: the best box of any score, or null.
+ * - `candidateBox`: `bestBox` when it is worth searching, otherwise null.
  */
 export function countPeople(model, input, frame) {
   "worklet";
   const detections = detectPeople(model, input, frame);
-  const candidate = detections.find(
-    ({ score }) => score >= MIN_CANDIDATE_SCORE,
-  );
+  const best = detections[0] ?? { box: null, score: 0 };
   return {
     boxes: detections
       .filter(({ score }) => score >= MIN_COUNT_SCORE)
       .map(({ box }) => box),
-    bestBox: candidate ? candidate.box : null,
+    bestBox: best.box,
+    candidateBox: best.score >= MIN_CANDIDATE_SCORE ? best.box : null,
   };
 }

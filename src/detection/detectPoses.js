@@ -1,9 +1,10 @@
 import { createBodyInput, estimatePose } from "@/detection/bodyModel";
-import { clampValue, computeArea, normalizeBox } from "@/detection/boxes";
+import { computeArea } from "@/detection/boxes";
 import { countPeople, createCounterInput } from "@/detection/counterModel";
 import { createFaceInput, locateFace } from "@/detection/faceModel";
 import { createFrame } from "@/detection/frame";
 import { assignIds, createIdRegistry } from "@/detection/personIds";
+import { createPoseFrame } from "@/detection/poseFrame";
 import { isQualifying } from "@/detection/qualification";
 import {
   advanceSearch,
@@ -60,12 +61,12 @@ function isCountDue(lastCount, t, intervalMs) {
 /** Runs the counter, then starts a track on each counted person. */
 function restartTracks(models, frame, state, t) {
   "worklet";
-  const { boxes, bestBox } = countPeople(
+  const { boxes, bestBox, candidateBox } = countPeople(
     models.counter,
     state.inputs.counter,
     frame,
   );
-  state.lastCount = { t, peopleCount: boxes.length, bestBox };
+  state.lastCount = { t, peopleCount: boxes.length, bestBox, candidateBox };
   state.tracks = boxes.slice(0, MAX_TRACK_COUNT).map((box) => {
     const region = getPersonRegion(box);
     return createTrack(
@@ -85,46 +86,32 @@ function updateTracks(models, frame, state) {
   });
 }
 
-function searchForPose(models, frame, state, threshold) {
-  "worklet";
-  const { bestBox } = state.lastCount;
-  const region = selectSearchRegion(
-    state.search,
-    frame.crop,
-    bestBox && getPersonRegion(bestBox),
-  );
-  const pose = estimatePose(models.body, state.inputs.body, frame, region);
-  advanceSearch(state.search, isQualifying(pose, threshold));
-  return pose;
-}
-
 /** Runs the face locator when a box covers enough of the crop. A close-up often has only an uncounted box. */
 function findCloseUpFace(models, frame, state, poses) {
   "worklet";
   const minArea = computeArea(frame.crop) * MIN_FACE_COVERAGE;
-  const region = [state.lastCount.bestBox]
+  const isCloseUp = [state.lastCount.bestBox]
     .concat(poses.map((pose) => pose.box))
-    .find((box) => box !== null && computeArea(box) >= minArea);
-  return region
-    ? locateFace(models.face, state.inputs.face, frame, region)
-    : null;
+    .some((box) => box !== null && computeArea(box) >= minArea);
+  return isCloseUp ? locateFace(models.face, state.inputs.face, frame) : null;
 }
 
-function createPerson(pose, id, isCounted, image) {
+function collectTrackedPoses(models, frame, state) {
   "worklet";
-  return {
-    id,
-    isCounted,
-    score: pose.score,
-    box: normalizeBox(pose.box, image),
-    // The model can locate a joint in the letterbox, outside the image.
-    joints: pose.joints.map(({ name, x, y, confidence }) => ({
-      name,
-      x: clampValue(x / image.width, 0, 1),
-      y: clampValue(y / image.height, 0, 1),
-      confidence,
-    })),
-  };
+  const poses = state.tracks.map((track) => track.pose);
+  return { poses, face: findCloseUpFace(models, frame, state, poses) };
+}
+
+function searchForPose(models, frame, state, threshold) {
+  "worklet";
+  const { candidateBox } = state.lastCount;
+  const candidateRegion = candidateBox && getPersonRegion(candidateBox);
+  const region = selectSearchRegion(state.search, frame.crop, candidateRegion);
+  const pose = estimatePose(models.body, state.inputs.body, frame, region);
+  const face = findCloseUpFace(models, frame, state, [pose]);
+  // Leaving the region in which a face was located would make the face box flicker.
+  advanceSearch(state.search, isQualifying(pose, threshold) || face !== null);
+  return { poses: [pose], face };
 }
 
 /**
@@ -158,24 +145,19 @@ export function detectPoses(models, image, state, options) {
     if (state.tracks.some(isTrackLost)) restartTracks(models, frame, state, t);
   }
 
-  const isCounted = state.tracks.length > 0;
-  const poses = isCounted
-    ? state.tracks.map((track) => track.pose)
-    : [searchForPose(models, frame, state, threshold)];
-  const ids = assignIds(
-    state.idRegistry,
-    poses.map((pose) => pose.box),
-  );
-  const face = findCloseUpFace(models, frame, state, poses);
-
-  return {
+  const { peopleCount } = state.lastCount;
+  const { poses, face } =
+    peopleCount > 0
+      ? collectTrackedPoses(models, frame, state)
+      : searchForPose(models, frame, state, threshold);
+  const ids = assignIds(state.idRegistry, poses);
+  const { brightness } = frame;
+  return createPoseFrame(image, {
     t,
-    frameRatio: image.width / image.height,
-    peopleCount: state.lastCount.peopleCount,
-    persons: poses.map((pose, index) =>
-      createPerson(pose, ids[index], isCounted, image),
-    ),
-    face: face && normalizeBox(face, image),
-    brightness: frame.brightness,
-  };
+    peopleCount,
+    poses,
+    ids,
+    face,
+    brightness,
+  });
 }

@@ -8,7 +8,7 @@ import { createTensor, fillTensor } from "@/detection/tensors";
 
 const INPUT_SIZE = 128;
 const REGRESSOR_LENGTH = 16;
-const MIN_FACE_SCORE = 0.75;
+const MIN_FACE_SCORE = 0.5;
 
 // Anchors are cell centres: all of the fine grid, then all of the coarse grid.
 const FINE_GRID = { firstIndex: 0, size: 16, anchorsPerCell: 2 };
@@ -58,11 +58,11 @@ function decodeBox(regressors, anchorIndex) {
   };
 }
 
-/** Runs BlazeFace on the box `region`. Returns the box of the best face in pixels, or null. */
-export function locateFace(model, input, frame, region) {
+/** Runs BlazeFace on the visible crop. Returns the box of the best face in pixels, or null. */
+export function locateFace(model, input, frame) {
   "worklet";
-  const square = expandToRatio(region, 1);
-  fillTensor(input.tensor, frame, square, square);
+  const square = expandToRatio(frame.crop, 1);
+  fillTensor(input.tensor, frame, square, frame.crop);
   normalizeBytes(input.tensor.data, input.floatData);
   const [regressors, logits] = model.runSync([input.floatData]);
 

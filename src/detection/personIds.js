@@ -31,11 +31,12 @@ function matchBoxes(boxes, entries) {
 }
 
 /**
- * Returns one id per box of this update, by position only, and updates `registry`.
+ * Returns one id per pose of this update, matched by box overlap only, and updates `registry`.
  * A missing figure retains its id for as long as its lock would stay open.
  */
-export function assignIds(registry, boxes) {
+export function assignIds(registry, poses) {
   "worklet";
+  const boxes = poses.map((pose) => pose.box);
   const ids = matchBoxes(boxes, registry.entries).map(
     (id) => id ?? registry.nextId++,
   );

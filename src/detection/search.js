@@ -33,10 +33,10 @@ export function selectSearchRegion(search, crop, candidateRegion) {
   return search.queue[0];
 }
 
-/** Records this update's result. The search stays on a qualifying region until its lock would close. */
-export function advanceSearch(search, hasQualified) {
+/** Records this update's result. After a hit, the search leaves the region only when a lock would close. */
+export function advanceSearch(search, isHit) {
   "worklet";
-  if (hasQualified) search.retryCount = LOCK_FRAME_COUNT - 1;
+  if (isHit) search.retryCount = LOCK_FRAME_COUNT - 1;
   else if (search.retryCount > 0) search.retryCount -= 1;
   else search.queue.shift();
 }

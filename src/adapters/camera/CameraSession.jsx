@@ -4,9 +4,9 @@ import { Camera } from "react-native-vision-camera";
 import { getDeviceZoom } from "./capabilities";
 import { FRAME_RATE } from "./selectFormat";
 import { useAnalysis } from "./useAnalysis";
+import { useDetector } from "./useDetector";
 import { useIsRunning } from "./useIsRunning";
 import { useLatestRef } from "./useLatestRef";
-import { useModels } from "./useModels";
 
 /** One native capture session: the VisionCamera view with its frame processor. */
 export default function CameraSession({
@@ -20,8 +20,8 @@ export default function CameraSession({
   const { isActive, isAudioEnabled, isTorchOn, zoom, onError } = props;
   const isFrontCamera = device.position === "front";
   const { isRunning, eventHandlers } = useIsRunning(isActive, device.id);
-  const models = useModels(isRunning, onError);
-  const frameProcessor = useAnalysis({ models, format, isFrontCamera }, props);
+  useDetector(isRunning, onError);
+  const frameProcessor = useAnalysis(format, isFrontCamera, props);
 
   const onRunningRef = useLatestRef(onRunning);
   useEffect(() => {

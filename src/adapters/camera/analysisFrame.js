@@ -22,14 +22,29 @@ function floorToEven(value) {
   return 2 * Math.floor(value / 2);
 }
 
-/** Returns the Skia ImageInfo of the upright analysis frame for video of the given upright ratio. */
-export function getAnalysisImageInfo(videoRatio) {
+function createImageInfo(width, height) {
+  "worklet";
   return {
-    width: floorToEven(Math.round(ANALYSIS_HEIGHT * videoRatio)),
-    height: ANALYSIS_HEIGHT,
+    width,
+    height,
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Opaque,
   };
+}
+
+/** Returns the Skia ImageInfo of the upright analysis frame for video of the given upright ratio. */
+export function getAnalysisImageInfo(videoRatio) {
+  const width = floorToEven(Math.round(ANALYSIS_HEIGHT * videoRatio));
+  return createImageInfo(width, ANALYSIS_HEIGHT);
+}
+
+/** Converts an SkImage to the `image` argument of `detectPoses`. */
+export function readAnalysisImage(image) {
+  "worklet";
+  const width = image.width();
+  const height = image.height();
+  const pixels = image.readPixels(0, 0, createImageInfo(width, height));
+  return { pixels, width, height };
 }
 
 /**

@@ -1,20 +1,12 @@
 import { Worklets } from "react-native-worklets-core";
 import { createDetectorState, detectPoses } from "@/detection/detectPoses";
+import { readAnalysisImage } from "./analysisFrame";
 
 const INFERENCE_INTERVAL_MS = 100;
 
-/** The state holds typed arrays, which cannot cross runtimes, so it is a global of this runtime. */
-function getDetectorState() {
-  "worklet";
-  if (globalThis.detectorState === undefined) {
-    globalThis.detectorState = createDetectorState();
-  }
-  return globalThis.detectorState;
-}
-
 /**
  * One inference may start in each clock interval. Measuring from the previous start instead would
- * skip a 30 fps frame whenever jitter delivers it 99 ms later, and lower the rate to about 8.5 Hz.
+ * skip a 30 fps frame whenever jitter delivers it 99 ms later.
  */
 function getIntervalIndex(timeMs) {
   "worklet";
@@ -22,62 +14,69 @@ function getIntervalIndex(timeMs) {
 }
 
 /**
- * Returns the frame consumer that runs `detectPoses` on the inference thread and accepts no frame
- * while it runs. `threshold` and `aspectRatio` are shared values.
+ * Returns the frame consumer that runs `detectPoses` on the inference thread. It accepts no frame
+ * before `startDetector(models)` or while it runs. `threshold` and `aspectRatio` are shared values.
  */
 export function createPoseConsumer({
-  models,
-  imageInfo,
   threshold,
   aspectRatio,
   onPoseFrame,
   emitError,
 }) {
-  const isBusy = Worklets.createSharedValue(false);
+  // A model must always run in one runtime, and this one lasts as long as the process.
+  const inferenceContext = Worklets.defaultContext;
+  const isIdle = Worklets.createSharedValue(false);
   const lastIntervalIndex = Worklets.createSharedValue(-1);
   // An object would arrive as a native proxy, so the PoseFrame crosses as JSON.
   const emitPoseFrame = Worklets.createRunOnJS((json) => {
     onPoseFrame(JSON.parse(json));
   });
 
-  // A model must always run in one runtime, and defaultContext lasts as long as the process.
-  const runInference = Worklets.defaultContext.createRunAsync((image, t) => {
+  const installDetector = inferenceContext.createRunAsync((models) => {
+    "worklet";
+    // The state holds typed arrays, which cannot cross runtimes, so it is a global of this one.
+    globalThis.detector = { models, state: createDetectorState() };
+    isIdle.value = true;
+  });
+
+  let hasStarted = false;
+  function startDetector(models) {
+    if (!hasStarted) installDetector(models);
+    hasStarted = true;
+  }
+
+  const runInference = inferenceContext.createRunAsync((image, t) => {
     "worklet";
     try {
-      const { width, height, colorType, alphaType } = imageInfo;
-      const info = { width, height, colorType, alphaType };
-      const pixels = image.readPixels(0, 0, info);
-      const poseFrame = detectPoses(
-        models,
-        { pixels, width, height },
-        getDetectorState(),
-        {
-          t,
-          threshold: threshold.value,
-          aspectRatio: aspectRatio.value,
-        },
-      );
+      const { models, state } = globalThis.detector;
+      const poseFrame = detectPoses(models, readAnalysisImage(image), state, {
+        t,
+        threshold: threshold.value,
+        aspectRatio: aspectRatio.value,
+      });
       emitPoseFrame(JSON.stringify(poseFrame));
     } catch (error) {
       emitError(String(error));
     } finally {
       image.dispose();
-      isBusy.value = false;
+      isIdle.value = true;
     }
   });
 
-  return {
+  const poseConsumer = {
     isReady(timeMs) {
       "worklet";
       return (
-        !isBusy.value && getIntervalIndex(timeMs) !== lastIntervalIndex.value
+        isIdle.value && getIntervalIndex(timeMs) !== lastIntervalIndex.value
       );
     },
     consumeImage(image, timeMs) {
       "worklet";
-      isBusy.value = true;
+      isIdle.value = false;
       lastIntervalIndex.value = getIntervalIndex(timeMs);
       runInference(image, timeMs);
     },
   };
+
+  return { poseConsumer, startDetector };
 }

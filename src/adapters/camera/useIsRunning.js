@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 
 /** A short deactivation can be merged away natively, after which no start event arrives. */
 const START_EVENT_TIMEOUT_MS = 1000;
@@ -11,7 +11,7 @@ export function useIsRunning(isActive, deviceId) {
   const [startedDeviceId, setStartedDeviceId] = useState(null);
   const isStreamingRef = useRef(false);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const timer = setTimeout(() => {
       if (isActive && isStreamingRef.current) setStartedDeviceId(deviceId);
     }, START_EVENT_TIMEOUT_MS);

@@ -57,8 +57,11 @@ function selectAndroidEncoder(width, height, frameRate) {
  * Returns `{ width, height, frameRate, bitRate }` for a VideoJob, at the nearest supported size.
  * On Android it adds `encoderName`, without which skia-video crashes.
  */
-export function selectEncoderOptions({ width, height, frameRate }) {
+export function selectEncoderOptions(job) {
   "worklet";
+  const { width, height } = job;
+  // The encoders take an integer rate as a hint; frame timestamps set the actual rate.
+  const frameRate = Math.max(1, Math.round(job.frameRate));
   if (IS_ANDROID) return selectAndroidEncoder(width, height, frameRate);
   return {
     width,

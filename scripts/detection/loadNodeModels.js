@@ -2,62 +2,81 @@ import fs from "node:fs";
 import path from "node:path";
 import { TextDecoder } from "node:util";
 
-import { loadLiteRt } from "@litertjs/core";
+import { buildSync } from "esbuild";
 
-import { createLiteRtModel } from "../../dev/inference/createLiteRtModel";
-
-const MODEL_DIRECTORY = path.join(__dirname, "../../assets/models");
+const PROJECT_DIRECTORY = path.join(__dirname, "../..");
 const WASM_DIRECTORY = path.join(
   path.dirname(require.resolve("@litertjs/core/package.json")),
   "wasm",
 );
+const RUNTIME_ENTRY = `
+  export { loadLiteRt } from "@litertjs/core";
+  export { createLiteRtModel } from "./dev/inference/createLiteRtModel";
+`;
 
 let runtimePromise;
 
-/** Implements the web worker function with which LiteRT.js loads its Emscripten script. */
-function importScripts(scriptPath) {
-  // The script is CommonJS inside a "type": "module" package, so require() rejects it.
-  const source = `${fs.readFileSync(scriptPath, "utf8")};return ModuleFactory;`;
-  // Node's TextDecoder is injected because Expo's polyfill, which Jest installs, rejects utf-16le.
-  const scope = {
-    require,
-    __dirname: WASM_DIRECTORY,
-    __filename: scriptPath,
-    TextDecoder,
-  };
-  const evaluateScript = new Function(...Object.keys(scope), source);
-  globalThis.ModuleFactory = evaluateScript(...Object.values(scope));
+/** Evaluates `source` with the entries of `scope` as its variables, and returns its variable `resultName`. */
+function evaluateScript(source, scope, resultName) {
+  const runScript = new Function(
+    ...Object.keys(scope),
+    `${source}\nreturn ${resultName};`,
+  );
+  return runScript(...Object.values(scope));
 }
 
 function printRuntimeError(line) {
   if (!/^(INFO|WARNING):/.test(line)) console.error(line);
 }
 
-async function loadRuntime() {
-  globalThis.self ??= globalThis;
-  globalThis.importScripts = importScripts;
-  globalThis.Module = { printErr: printRuntimeError };
-  // loadLiteRt always probes for WebGPU, which Node lacks, and has no option against the warning.
-  const { warn } = console;
-  console.warn = () => {};
-  try {
-    await loadLiteRt(WASM_DIRECTORY);
-  } finally {
-    console.warn = warn;
-    delete globalThis.importScripts;
+/** Returns the web worker globals that LiteRT.js uses to load its Emscripten script. */
+function createWorkerScope() {
+  const self = { Module: { printErr: printRuntimeError } };
+  function importScripts(scriptPath) {
+    // Node's TextDecoder is injected because Expo's polyfill, which Jest installs, rejects utf-16le.
+    self.ModuleFactory = evaluateScript(
+      fs.readFileSync(scriptPath, "utf8"),
+      {
+        require,
+        __dirname: WASM_DIRECTORY,
+        __filename: scriptPath,
+        TextDecoder,
+      },
+      "ModuleFactory",
+    );
   }
+  // loadLiteRt always probes for WebGPU and warns that Node lacks it.
+  return { self, importScripts, console: { ...console, warn() {} } };
 }
 
-function loadModel(fileName) {
+async function loadRuntime() {
+  // LiteRT.js ships only as an ES module for browsers. As a bundle it runs under both Jest and tsx,
+  // and receives its worker globals without a change to globalThis.
+  const { outputFiles } = buildSync({
+    stdin: { contents: RUNTIME_ENTRY, resolveDir: PROJECT_DIRECTORY },
+    bundle: true,
+    globalName: "runtime",
+    write: false,
+  });
+  const runtime = evaluateScript(
+    outputFiles[0].text,
+    createWorkerScope(),
+    "runtime",
+  );
+  await runtime.loadLiteRt(WASM_DIRECTORY);
+  return runtime;
+}
+
+async function loadModel(fileName) {
+  runtimePromise ??= loadRuntime();
+  const { createLiteRtModel } = await runtimePromise;
   return createLiteRtModel(
-    fs.readFileSync(path.join(MODEL_DIRECTORY, fileName)),
+    fs.readFileSync(path.join(PROJECT_DIRECTORY, "assets/models", fileName)),
   );
 }
 
 /** Loads the three bundled models with LiteRT.js, as the `models` argument of `detectPoses`. */
 export async function loadNodeModels() {
-  runtimePromise ??= loadRuntime();
-  await runtimePromise;
   return {
     body: await loadModel("movenet-lightning.tflite"),
     counter: await loadModel("movenet-multipose.tflite"),

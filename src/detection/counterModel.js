@@ -12,9 +12,6 @@ const INPUT_HEIGHT = 256;
 
 const MIN_COUNT_SCORE = 0.2;
 
-/** The model always outputs six boxes. Below this score they are noise and not worth searching. */
-const MIN_CANDIDATE_SCORE = 0.1;
-
 // An output row is 17 × (y, x, confidence), then ymin, xmin, ymax, xmax, score.
 const ROW_LENGTH = 56;
 const BOX_OFFSET = 51;
@@ -46,21 +43,16 @@ function detectPeople(model, input, frame) {
 }
 
 /**
- * Runs MoveNet MultiPose on the visible crop. Returns, in pixels:
- *
- * - `boxes`: the counted people, best first.
- * - `bestBox`: the best box of any score, or null.
- * - `candidateBox`: `bestBox` when it is worth searching, otherwise null.
+ * Runs MoveNet MultiPose on the visible crop. Returns the counted people's `boxes`, best first, and
+ * `bestDetection`, a `{ box, score }` of any score or null. Units are pixels.
  */
 export function countPeople(model, input, frame) {
   "worklet";
   const detections = detectPeople(model, input, frame);
-  const best = detections[0] ?? { box: null, score: 0 };
   return {
     boxes: detections
       .filter(({ score }) => score >= MIN_COUNT_SCORE)
       .map(({ box }) => box),
-    bestBox: best.box,
-    candidateBox: best.score >= MIN_CANDIDATE_SCORE ? best.box : null,
+    bestDetection: detections[0] ?? null,
   };
 }

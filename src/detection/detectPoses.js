@@ -61,12 +61,12 @@ function isCountDue(lastCount, t, intervalMs) {
 /** Runs the counter, then starts a track on each counted person. */
 function restartTracks(models, frame, state, t) {
   "worklet";
-  const { boxes, bestBox, candidateBox } = countPeople(
+  const { boxes, bestDetection } = countPeople(
     models.counter,
     state.inputs.counter,
     frame,
   );
-  state.lastCount = { t, peopleCount: boxes.length, bestBox, candidateBox };
+  state.lastCount = { t, peopleCount: boxes.length, bestDetection };
   state.tracks = boxes.slice(0, MAX_TRACK_COUNT).map((box) => {
     const region = getPersonRegion(box);
     return createTrack(
@@ -90,9 +90,9 @@ function updateTracks(models, frame, state) {
 function findCloseUpFace(models, frame, state, poses) {
   "worklet";
   const minArea = computeArea(frame.crop) * MIN_FACE_COVERAGE;
-  const isCloseUp = [state.lastCount.bestBox]
-    .concat(poses.map((pose) => pose.box))
-    .some((box) => box !== null && computeArea(box) >= minArea);
+  const isCloseUp = [state.lastCount.bestDetection, ...poses].some(
+    (figure) => figure !== null && computeArea(figure.box) >= minArea,
+  );
   return isCloseUp ? locateFace(models.face, state.inputs.face, frame) : null;
 }
 
@@ -104,9 +104,8 @@ function collectTrackedPoses(models, frame, state) {
 
 function searchForPose(models, frame, state, threshold) {
   "worklet";
-  const { candidateBox } = state.lastCount;
-  const candidateRegion = candidateBox && getPersonRegion(candidateBox);
-  const region = selectSearchRegion(state.search, frame.crop, candidateRegion);
+  const { bestDetection } = state.lastCount;
+  const region = selectSearchRegion(state.search, frame.crop, bestDetection);
   const pose = estimatePose(models.body, state.inputs.body, frame, region);
   const face = findCloseUpFace(models, frame, state, [pose]);
   // Leaving the region in which a face was located would make the face box flicker.

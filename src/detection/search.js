@@ -1,5 +1,9 @@
 import { LOCK_FRAME_COUNT } from "@/constants/locks";
 import { denormalizeBox } from "@/detection/boxes";
+import { getPersonRegion } from "@/detection/tracks";
+
+/** The counter's best box is searched first at or above this score, and otherwise last. */
+const MIN_PRIORITY_SCORE = 0.1;
 
 /** Regions in fractions of the visible crop. Narrow strips are first because they yield the tallest figures. */
 const TILES = [
@@ -23,12 +27,22 @@ export function createSearch() {
   return { queue: [], retryCount: 0 };
 }
 
-/** Returns this update's region. A new sweep starts with `candidateRegion`, unless that is null. */
-export function selectSearchRegion(search, crop, candidateRegion) {
+function listSweepRegions(crop, bestDetection) {
+  "worklet";
+  const regions = TILES.map((tile) => denormalizeBox(tile, crop));
+  if (bestDetection === null) return regions;
+
+  const counterRegion = getPersonRegion(bestDetection.box);
+  return bestDetection.score >= MIN_PRIORITY_SCORE
+    ? [counterRegion, ...regions]
+    : [...regions, counterRegion];
+}
+
+/** Returns this update's region. `bestDetection` is the counter's best `{ box, score }`, or null. */
+export function selectSearchRegion(search, crop, bestDetection) {
   "worklet";
   if (search.queue.length === 0) {
-    search.queue = TILES.map((tile) => denormalizeBox(tile, crop));
-    if (candidateRegion) search.queue.unshift(candidateRegion);
+    search.queue = listSweepRegions(crop, bestDetection);
   }
   return search.queue[0];
 }

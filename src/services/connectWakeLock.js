@@ -8,8 +8,11 @@ export function connectWakeLock({ adapters, recording, processing }) {
       Object.keys(processing.store.getState()).length > 0;
     if (isNeeded === isHeld) return;
     isHeld = isNeeded;
-    if (isNeeded) adapters.keepAwake.acquireWakeLock();
-    else adapters.keepAwake.releaseWakeLock();
+    const request = isNeeded
+      ? adapters.keepAwake.acquireWakeLock()
+      : adapters.keepAwake.releaseWakeLock();
+    // Android rejects while there is no activity, and therefore no window to keep on.
+    request.catch(() => {});
   }
 
   recording.store.subscribe(updateWakeLock);

@@ -5,18 +5,24 @@ export function createPermissionService({ adapters }) {
   const { permissions, lifecycle } = adapters;
   const store = createStore({ camera: null, microphone: false });
 
+  /** Resolves with the last known status when the query fails. */
+  function queryAccess(name) {
+    return permissions.isGranted(name).catch(() => store.getState()[name]);
+  }
+
+  /** A request that rejects counts as denied. Android rejects it while there is no activity. */
   async function requestAccess(name) {
     const isGranted =
-      (await permissions.isGranted(name)) ||
-      (await permissions.requestAccess(name));
+      (await queryAccess(name)) ||
+      (await permissions.requestAccess(name).catch(() => false));
     store.mergeState({ [name]: isGranted });
     return isGranted;
   }
 
   async function refreshPermissions() {
     const [camera, microphone] = await Promise.all([
-      permissions.isGranted("camera"),
-      permissions.isGranted("microphone"),
+      queryAccess("camera"),
+      queryAccess("microphone"),
     ]);
     // Android reports a permission that was never requested as denied.
     const isUndetermined = !camera && store.getState().camera === null;

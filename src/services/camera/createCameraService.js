@@ -1,6 +1,8 @@
 import { createStore } from "@/state/createStore";
 import { clampNumber } from "@/utils/numbers";
 
+const HOLD_TIMEOUT_MS = 3000;
+
 const INITIAL_STATE = {
   /** "starting", "ready", "no-camera" or "error". */
   status: "starting",
@@ -24,15 +26,16 @@ const INITIAL_STATE = {
   aspectRatio: null,
 };
 
-/** Holds the state of the CameraView adapter. It runs only while focused, in the foreground and permitted. */
+/** Holds the state of the CameraView adapter. It runs only while focused or held, in the foreground and permitted. */
 export function createCameraService({ adapters, permissions }) {
   const store = createStore(INITIAL_STATE);
+  const holds = new Set();
   let view = null;
 
   function updateRunning() {
     const { isFocused, isRunning, status } = store.getState();
     const shouldRun =
-      isFocused &&
+      (isFocused || holds.size > 0) &&
       adapters.lifecycle.isActive() &&
       permissions.store.getState().camera === true;
     if (shouldRun === isRunning) return;
@@ -42,13 +45,43 @@ export function createCameraService({ adapters, permissions }) {
     });
   }
 
+  /**
+   * Keeps the current camera running after a blur, because stopping or switching it aborts a photo.
+   * Returns the function that releases the hold, which otherwise expires after HOLD_TIMEOUT_MS.
+   */
+  function acquireHold() {
+    const timeoutId = setTimeout(releaseHold, HOLD_TIMEOUT_MS);
+    function releaseHold() {
+      clearTimeout(timeoutId);
+      holds.delete(timeoutId);
+      updateRunning();
+    }
+    holds.add(timeoutId);
+    return releaseHold;
+  }
+
+  function restartCamera() {
+    store.mergeState({
+      status: "starting",
+      detectionError: null,
+      mountCount: store.getState().mountCount + 1,
+    });
+  }
+
   adapters.lifecycle.subscribe(updateRunning);
   permissions.store.subscribe(updateRunning);
 
   return {
     store,
+    acquireHold,
+    restartCamera,
     getView: () => view,
     isReady: () => store.getState().status === "ready",
+
+    canCapture() {
+      const { status, isFocused } = store.getState();
+      return status === "ready" && isFocused;
+    },
 
     attachView(nextView) {
       view = nextView;
@@ -82,17 +115,13 @@ export function createCameraService({ adapters, permissions }) {
         store.mergeState({ detectionError: null });
     },
 
-    restartCamera() {
-      store.mergeState({
-        status: "starting",
-        detectionError: null,
-        mountCount: store.getState().mountCount + 1,
-      });
-    },
-
     flipCamera() {
+      const { status } = store.getState();
+      // Two flips before a render leave the props unchanged, so the view would never report ready.
+      if (status === "starting" || holds.size > 0) return;
       const facing = store.getState().facing === "back" ? "front" : "back";
       store.mergeState({ facing, status: "starting", zoom: 1 });
+      if (status !== "ready") restartCamera();
     },
 
     toggleTorch() {

@@ -56,7 +56,8 @@ export function createLiveOverlayService({ adapters, settings, camera }) {
     );
 
     if (lockedIds.some((id) => !previousIds.includes(id))) {
-      adapters.haptics.playLockTap();
+      // The tap is optional feedback, so its failure is not reported.
+      adapters.haptics.playLockTap().catch(() => {});
       lockCountStore.setState(lockCountStore.getState() + 1);
     }
   }

@@ -17,7 +17,7 @@ export function createPhotoService(services) {
 
   /** Takes a photo with the OverlayState at the time of the call. Calls may overlap. */
   async function takePhoto() {
-    if (!camera.isReady()) return;
+    if (!camera.canCapture()) return;
     const overlayState = rebaseWord(
       liveOverlay.store.getState(),
       adapters.system.getTimeMs(),
@@ -25,6 +25,7 @@ export function createPhotoService(services) {
     const [{ chunkText }] = createTrackBuffer(overlayState).takeChunks(1);
     shutterCountStore.setState(shutterCountStore.getState() + 1);
 
+    const releaseHold = camera.acquireHold();
     let capture = null;
     try {
       const peakForm = computeForm(overlayState.pose?.persons ?? []);
@@ -41,6 +42,8 @@ export function createPhotoService(services) {
       await reportWriteFailure(services, "toasts.photoFailed");
       if (capture) await library.discardCapture(capture.id);
       return;
+    } finally {
+      releaseHold();
     }
     await processing.enqueueCapture(capture.id);
   }

@@ -42,7 +42,7 @@ export function createRecordingService(services) {
       kind: "video",
       ...getFramingFields(services),
     });
-    if (!camera.isReady()) {
+    if (!camera.canCapture()) {
       await library.discardCapture(capture.id);
       return;
     }
@@ -58,7 +58,7 @@ export function createRecordingService(services) {
 
   /** Resolves when the recording has ended and is queued for processing, or could not start. */
   async function startRecording() {
-    if (store.getState().phase !== "idle" || !camera.isReady()) return;
+    if (store.getState().phase !== "idle" || !camera.canCapture()) return;
     store.mergeState({ phase: "starting" });
     try {
       await runRecording();
@@ -76,8 +76,8 @@ export function createRecordingService(services) {
     toasts.showToast("toasts.marked");
   }
 
-  camera.store.subscribe(({ status }) => {
-    if (status !== "ready") stopRecording();
+  camera.store.subscribe(() => {
+    if (!camera.canCapture()) stopRecording();
   });
 
   return { store, startRecording, stopRecording, addMark };

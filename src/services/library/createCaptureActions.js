@@ -1,5 +1,6 @@
 import { deleteSource } from "@/repositories/captureRepository";
 import { reportWriteFailure } from "@/services/diskSpace";
+import { createDeduplicator } from "@/utils/createDeduplicator";
 import { createSerialQueue } from "@/utils/createSerialQueue";
 import { normalizeTitle, validateTitle } from "@/utils/titles";
 import { createLockClip, createReexport } from "./deriveCapture";
@@ -9,6 +10,8 @@ export function createCaptureActions(services) {
   const { adapters, library, processing, toasts } = services;
   // Deleting a source waits until every earlier clip or export has copied it.
   const enqueueTask = createSerialQueue();
+  // A double tap must not make two copies.
+  const runOnce = createDeduplicator();
 
   /** Resolves with whether `action` succeeded. */
   async function attemptAction(failureMessageKey, action) {
@@ -45,7 +48,9 @@ export function createCaptureActions(services) {
       toasts.showError("toasts.photoLibraryDenied", { linksToSettings: true });
       return;
     }
-    await adapters.photoLibrary.saveFile(capture.filePath);
+    await runOnce(`save:${capture.id}`, () =>
+      adapters.photoLibrary.saveFile(capture.filePath),
+    );
     await library.updateStatus(capture.id, { savedToLibrary: true });
     toasts.showToast("capture.savedToPhotos");
   }
@@ -68,9 +73,13 @@ export function createCaptureActions(services) {
     renameCapture: (captureId, text) =>
       attemptAction("toasts.notSaved", () => renameCapture(captureId, text)),
     saveLockAsClip: (capture, lock) =>
-      enqueueTask(() => createLockClip(services, capture, lock)),
+      runOnce(`clip:${capture.id}:${lock.lockId}`, () =>
+        enqueueTask(() => createLockClip(services, capture, lock)),
+      ),
     exportAgain: (capture, options) =>
-      enqueueTask(() => createReexport(services, capture, options)),
+      runOnce(`export:${capture.id}:${JSON.stringify(options)}`, () =>
+        enqueueTask(() => createReexport(services, capture, options)),
+      ),
   };
 }
 

@@ -38,22 +38,19 @@ export function createProcessingService({
     publishProgress();
   }
 
-  /** Repeats an attempt that backgrounding aborted. Resolves with null when the job is cancelled. */
+  /** Repeats an attempt that backgrounding aborted. Resolves with null when the job is cancelled or its capture deleted. */
   async function runAttempts(captureId, job) {
     await waitForState(isActiveStore, Boolean);
-    if (job.isCancelled) return null;
+    const capture = library.findCapture(captureId);
+    if (job.isCancelled || !capture) return null;
     job.controller = new AbortController();
     const { signal } = job.controller;
     setProgress(job, 0);
-    const outcome = await processCapture(
-      adapters,
-      library.findCapture(captureId),
-      {
-        signal,
-        onProgress: (fraction) => setProgress(job, fraction),
-        flushWrites: sessionWriters.get(captureId)?.flushWrites,
-      },
-    );
+    const outcome = await processCapture(adapters, capture, {
+      signal,
+      onProgress: (fraction) => setProgress(job, fraction),
+      flushWrites: sessionWriters.get(captureId)?.flushWrites,
+    });
     return outcome.status === "failed" && signal.aborted
       ? runAttempts(captureId, job)
       : outcome;
@@ -71,18 +68,29 @@ export function createProcessingService({
     toasts.showToast(`toasts.${capture.kind}Saved`, { capture });
   }
 
+  async function failCapture(captureId, fields) {
+    await library.updateStatus(captureId, { ...fields, status: "failed" });
+    if (!library.findCapture(captureId)) return;
+    toasts.showError(
+      fields.failure === "noSpace"
+        ? "toasts.noSpace"
+        : "toasts.processingFailed",
+    );
+  }
+
+  async function markAsProcessing(captureId, fields) {
+    await library.updateStatus(captureId, {
+      ...fields,
+      ...(await findSource(adapters, captureId)),
+      status: "processing",
+      failure: null,
+    });
+  }
+
   async function runJob(captureId, job) {
     const outcome = await runAttempts(captureId, job);
-    if (outcome?.status === "ready") {
-      await completeCapture(captureId, outcome);
-    } else if (outcome) {
-      await library.updateStatus(captureId, outcome);
-      toasts.showError(
-        outcome.failure === "noSpace"
-          ? "toasts.noSpace"
-          : "toasts.processingFailed",
-      );
-    }
+    if (outcome?.status === "ready") await completeCapture(captureId, outcome);
+    else if (outcome) await failCapture(captureId, outcome);
   }
 
   function removeJob(captureId, job) {
@@ -101,29 +109,20 @@ export function createProcessingService({
       percent: 0,
       isCancelled: false,
       controller: null,
-      completion: null,
+      currentStep: null,
     };
     jobs.set(captureId, job);
     if (sessionWriter) sessionWriters.set(captureId, sessionWriter);
     publishProgress();
     try {
-      const source = await findSource(adapters, captureId);
-      await library.updateStatus(captureId, {
-        ...fields,
-        ...source,
-        status: "processing",
-        failure: null,
-      });
+      job.currentStep = markAsProcessing(captureId, fields);
+      await job.currentStep;
       await queues[capture.kind](() => {
-        job.completion = runJob(captureId, job);
-        return job.completion;
+        job.currentStep = runJob(captureId, job);
+        return job.currentStep;
       });
     } catch {
-      await library.updateStatus(captureId, {
-        ...fields,
-        status: "failed",
-        failure: "error",
-      });
+      await failCapture(captureId, { ...fields, failure: "error" });
     } finally {
       removeJob(captureId, job);
     }
@@ -136,7 +135,7 @@ export function createProcessingService({
     if (!job) return;
     job.isCancelled = true;
     job.controller?.abort();
-    await job.completion;
+    await Promise.allSettled([job.currentStep]);
     removeJob(captureId, job);
     if (library.findCapture(captureId)?.status !== "ready") {
       await library.updateStatus(captureId, {

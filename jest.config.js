@@ -11,6 +11,17 @@ const sharedConfig = {
   ],
 };
 
+const routeConfig = {
+  ...sharedConfig,
+  testMatch: ["**/tests/app/**/*.test.{js,jsx}"],
+  // Defaults of jest.useFakeTimers(), which expo-router's renderRouter calls without options.
+  fakeTimers: { doNotFake: ["nextTick", "queueMicrotask"] },
+  setupFilesAfterEnv: [
+    ...sharedConfig.setupFilesAfterEnv,
+    "./tests/app/support/setup.js",
+  ],
+};
+
 // Only adapters and routes depend on the platform; the other tests run once.
 module.exports = {
   testTimeout: 60000,
@@ -18,12 +29,14 @@ module.exports = {
     {
       ...sharedConfig,
       preset: "jest-expo/ios",
-      testMatch: ["**/*.test.{js,jsx}"],
+      testMatch: ["**/*.test.{js,jsx}", "!**/tests/app/**"],
     },
     {
       ...sharedConfig,
       preset: "jest-expo/android",
-      testMatch: ["**/tests/{adapters,app}/**/*.test.{js,jsx}"],
+      testMatch: ["**/tests/adapters/**/*.test.{js,jsx}"],
     },
+    { ...routeConfig, preset: "jest-expo/ios" },
+    { ...routeConfig, preset: "jest-expo/android" },
   ],
 };

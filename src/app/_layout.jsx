@@ -31,6 +31,7 @@ export default function RootLayout() {
           <Stack.Screen name="settings/language" />
           <Stack.Screen name="settings/about" />
           <Stack.Screen name="settings/licences" />
+          <Stack.Screen name="+not-found" />
         </Stack.Protected>
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="onboarding" />

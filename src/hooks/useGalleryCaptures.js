@@ -30,7 +30,13 @@ export function useGalleryCaptures(filter) {
       (loaded) => selectListedCaptures(loaded, filter).length >= limit,
     );
   }, [library, filter, limit]);
-  useEffect(loadCaptures, [loadCaptures]);
+  // A deletion shortens the list, which is then refilled from the next page.
+  useEffect(loadCaptures, [loadCaptures, captures.length]);
+
+  function loadMoreCaptures() {
+    setLimit(captures.length + PAGE_SIZE);
+    if (hasLoadError) loadCaptures();
+  }
 
   return {
     captures,
@@ -38,6 +44,6 @@ export function useGalleryCaptures(filter) {
     isLoading: hasMore && !hasLoadError,
     hasAnyCapture: loadedCaptures.some(({ status }) => status !== "recording"),
     retryLoading: loadCaptures,
-    loadMoreCaptures: () => setLimit(captures.length + PAGE_SIZE),
+    loadMoreCaptures,
   };
 }

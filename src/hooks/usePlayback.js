@@ -1,6 +1,7 @@
 import { useEventListener } from "expo";
+import { useNavigation } from "expo-router";
 import { useVideoPlayer } from "expo-video";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { createStore } from "@/state/createStore";
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.1;
@@ -11,11 +12,17 @@ function configurePlayer(player) {
   player.loop = true;
 }
 
-/** Returns a player that is released on unmount, its position in milliseconds as a store, and `seekTo(timeMs)`. */
+/** Returns a player that is paused on blur and released on unmount, its position in milliseconds as a store, and `seekTo(timeMs)`. */
 export function usePlayback(uri) {
   const player = useVideoPlayer(uri, configurePlayer);
   const [positionStore] = useState(() => createStore(0));
   const pendingSeekMs = useRef(null);
+  const navigation = useNavigation();
+
+  useEffect(
+    () => navigation.addListener("blur", () => player.pause()),
+    [navigation, player],
+  );
 
   useEventListener(player, "timeUpdate", ({ currentTime }) => {
     if (pendingSeekMs.current === null)
@@ -32,8 +39,10 @@ export function usePlayback(uri) {
   const seekTo = useCallback(
     (timeMs) => {
       positionStore.setState(timeMs);
-      if (player.status === "readyToPlay") player.currentTime = timeMs / 1000;
-      else pendingSeekMs.current = timeMs;
+      // `status` changes before its event arrives, so an older seek may still be pending here.
+      const isReady = player.status === "readyToPlay";
+      pendingSeekMs.current = isReady ? null : timeMs;
+      if (isReady) player.currentTime = timeMs / 1000;
     },
     [player, positionStore],
   );

@@ -16,11 +16,13 @@ export function useSessionLog(capture, filter) {
     minuteCount: 0,
     hasError: false,
   });
-  const [targetRowCount, setTargetRowCount] = useState(1);
+  const [targetRowCount, setTargetRowCount] = useState(0);
   const rows = useMemo(() => buildLogRows(events, filter), [events, filter]);
+  // A short list may never report its end, so a chosen filter starts with a whole page.
+  const minRowCount = filter === "all" ? 1 : PAGE_ROW_COUNT;
   const isLoading =
     !hasError &&
-    rows.length < targetRowCount &&
+    rows.length < Math.max(minRowCount, targetRowCount) &&
     minuteCount < listLogMinutes(capture).length;
 
   useEffect(() => {

@@ -1,6 +1,7 @@
-// Runs detectPoses in a web worker. Each request carries the port for its response.
+// Runs detectPoses in a web worker.
 import { loadLiteRt } from "@litertjs/core";
 import { createDetectorState, detectPoses } from "@/detection/detectPoses";
+import { serveCalls } from "../preview/remoteCalls";
 import { createLiteRtModel } from "./createLiteRtModel";
 
 // startPreview.js copies the runtime here.
@@ -21,19 +22,13 @@ async function loadModels(modelUrls) {
   return models;
 }
 
-const HANDLERS = {
-  async start({ modelUrls }) {
+serveCalls(self, {
+  async startDetector({ modelUrls }) {
     detectorState = createDetectorState();
     modelsPromise ??= loadModels(modelUrls);
     await modelsPromise;
   },
-  async detect({ image, parameters }) {
+  async detectPoses({ image, parameters }) {
     return detectPoses(await modelsPromise, image, detectorState, parameters);
   },
-};
-
-self.onmessage = ({ data, ports: [port] }) =>
-  HANDLERS[data.type](data).then(
-    (result) => port.postMessage({ result }),
-    (error) => port.postMessage({ errorMessage: String(error) }),
-  );
+});

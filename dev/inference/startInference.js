@@ -1,6 +1,7 @@
 import faceUrl from "../../assets/models/blazeface-short-range.tflite";
 import bodyUrl from "../../assets/models/movenet-lightning.tflite";
 import counterUrl from "../../assets/models/movenet-multipose.tflite";
+import { callRemote } from "../preview/remoteCalls";
 import { sleep } from "../preview/sleep";
 
 const MIN_INTERVAL_MS = 100;
@@ -8,26 +9,12 @@ const MODEL_URLS = { body: bodyUrl, counter: counterUrl, face: faceUrl };
 
 let worker;
 
-function callWorker(request, transferables = []) {
-  worker ??= new Worker(new URL("./detectionWorker", window.location.href));
-  const { port1, port2 } = new MessageChannel();
-  worker.postMessage(request, [port2, ...transferables]);
-  return new Promise((resolve, reject) => {
-    worker.onerror = ({ message }) =>
-      reject(new Error(message ?? "detectionWorker failed to load"));
-    port1.onmessage = ({ data }) => {
-      port1.close();
-      if (data.errorMessage) reject(new Error(data.errorMessage));
-      else resolve(data.result);
-    };
-  });
-}
-
 /**
  * Runs the real models on `readInput()`, which returns `{ imageData, threshold, aspectRatio }`, one
  * frame at a time and at most at 10 Hz. Returns a function that stops.
  */
 export function startInference({ readInput, onPoseFrame, onError }) {
+  worker ??= new Worker(new URL("./detectionWorker", window.location.href));
   let isRunning = true;
 
   function reportError(code, { message }) {
@@ -39,8 +26,10 @@ export function startInference({ readInput, onPoseFrame, onError }) {
     const { data, width, height } = imageData;
     const image = { pixels: new Uint8Array(data.buffer), width, height };
     const parameters = { t: Date.now(), threshold, aspectRatio };
-    const request = { type: "detect", image, parameters };
-    const poseFrame = await callWorker(request, [data.buffer]);
+    const request = { image, parameters };
+    const poseFrame = await callRemote(worker, "detectPoses", request, [
+      data.buffer,
+    ]);
     if (isRunning) onPoseFrame(poseFrame);
   }
 
@@ -53,7 +42,7 @@ export function startInference({ readInput, onPoseFrame, onError }) {
     }
   }
 
-  callWorker({ type: "start", modelUrls: MODEL_URLS }).then(
+  callRemote(worker, "startDetector", { modelUrls: MODEL_URLS }).then(
     processFrames,
     (error) => reportError("model", error),
   );

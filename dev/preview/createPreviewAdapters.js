@@ -5,7 +5,7 @@ import {
   createFakeSystem,
 } from "../adapters/fakeDevice";
 import PreviewCameraView from "../camera/PreviewCameraView";
-import { createPreviewCompositor } from "./compositor";
+import { createPreviewCompositor } from "../compositor/createPreviewCompositor";
 import { observeOptions, optionsStore } from "./options";
 import { createPreviewPermissions } from "./permissions";
 import { createPreviewSensors } from "./sensors";

@@ -1,5 +1,5 @@
 import { BufferSource, Input, MP4, VideoSampleSink } from "mediabunny";
-import { createContext, readSkiaImage } from "./pixels";
+import { createContext, readSkiaImage } from "../preview/pixels";
 
 const getEndTimeMs = (sample) =>
   Math.round((sample.timestamp + sample.duration) * 1000);

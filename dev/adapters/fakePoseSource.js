@@ -59,10 +59,20 @@ function repeatScore(score, frameCount, isCounted = true) {
   return Array(frameCount).fill(createFakePoseFrame([person]));
 }
 
+/** Returns a Person with seven confident joints: enough for bones, and one too few for a lock. */
+function createPartialPerson() {
+  const person = createFakePerson({ score: 0.42 });
+  const joints = person.joints.map((joint) => ({
+    ...joint,
+    confidence: /Shoulder|Elbow|Hip|leftKnee/.test(joint.name) ? 0.72 : 0.21,
+  }));
+  return { ...person, joints };
+}
+
 /** Fixed PoseFrame lists, named for their result at the default threshold of 0.5. */
 export const POSE_REPLAYS = {
   empty: repeatScore(0.08, 3, false),
-  noLock: repeatScore(0.42, 3),
+  noLock: Array(3).fill(createFakePoseFrame([createPartialPerson()])),
   lock: repeatScore(0.75, 3),
   twoPeople: Array(3).fill(
     createFakePoseFrame([

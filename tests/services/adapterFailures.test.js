@@ -83,3 +83,24 @@ test("a recording that cannot be queued is kept and reported", async () => {
   });
   expect(app.getToastKey()).toBe("toasts.processingFailed");
 });
+
+test("a failed photo is not listed even when its directory cannot be removed", async () => {
+  const app = await createServiceDriver();
+  rejectCalls(app.adapters.camera, "takePhoto");
+  rejectCalls(app.adapters.files, "listDirectory");
+  await app.takePhoto();
+  expect(app.listCaptures()).toEqual([]);
+});
+
+test("after a recorder error, a file that could not be examined is kept", async () => {
+  const app = await createServiceDriver();
+  await app.startRecording();
+  jest
+    .spyOn(app.adapters.files, "listDirectory")
+    .mockRejectedValueOnce(new Error("EIO"));
+  app.adapters.camera.failRecording(new Error("capture/recorder-error"));
+  await advanceTime(1);
+  expect(app.listCaptures()).toMatchObject([
+    { sourcePath: expect.stringMatching(/\/camera-1\.mp4$/) },
+  ]);
+});

@@ -64,11 +64,9 @@ export function recordSession(services, { captureId, startT, stopRecording }) {
 
   // A recorder that fails, for example on a full disk, often finalises its file first.
   async function hasPlayableSource() {
+    const { sourcePath } = await findSource(adapters, captureId);
     try {
-      await probeVideo(
-        adapters,
-        (await findSource(adapters, captureId)).sourcePath,
-      );
+      await probeVideo(adapters, sourcePath);
       return true;
     } catch {
       return false;
@@ -80,7 +78,8 @@ export function recordSession(services, { captureId, startT, stopRecording }) {
     const timing = await waitForRecorder();
     await sessionWriter.finishSession();
     if (timing === null) {
-      const isPlayable = await hasPlayableSource();
+      // A source that could not be listed may be playable, so it is kept.
+      const isPlayable = await hasPlayableSource().catch(() => true);
       await reportWriteFailure(
         services,
         isPlayable ? "toasts.recordingStopped" : "toasts.recordingFailed",

@@ -36,6 +36,13 @@ export function createLibraryService({ adapters }) {
     store.mergeState({ captures });
   }
 
+  function unlistCaptures(captureIds) {
+    const captures = store
+      .getState()
+      .captures.filter(({ id }) => !captureIds.has(id));
+    store.mergeState({ captures });
+  }
+
   /** Rejects if a capture could not be moved to its tombstone; the ones before it are still deleted. */
   function removeCaptures(captureIds) {
     return enqueueTask(async () => {
@@ -46,19 +53,16 @@ export function createLibraryService({ adapters }) {
           removedIds.add(captureId);
         }
       } finally {
-        store.mergeState({
-          captures: store
-            .getState()
-            .captures.filter(({ id }) => !removedIds.has(id)),
-        });
+        unlistCaptures(removedIds);
         await Promise.allSettled([purgeCaptures(adapters, [...removedIds])]);
       }
     });
   }
 
-  /** Removes a capture that has no source. If that fails, launch recovery removes it. */
+  /** Removes a capture that has no source. If that fails, launch recovery removes its files. */
   async function discardCapture(captureId) {
     await Promise.allSettled([removeCaptures([captureId])]);
+    unlistCaptures(new Set([captureId]));
   }
 
   /** Stores a Capture with the status "recording", which screens do not list. */

@@ -6,7 +6,7 @@ import {
   createServiceDriver,
   installFakeClock,
 } from "../support/createServiceDriver";
-import { listStorageViolations } from "../support/listStorageViolations";
+import { listViolationsAfterRelaunch } from "../support/listViolationsAfterRelaunch";
 
 installFakeClock();
 
@@ -53,20 +53,6 @@ async function runScenario(seed, onWrite) {
   }
   jest.clearAllTimers();
   return { adapters: app.adapters, lostIds };
-}
-
-/** Relaunches on `adapters`, checks the storage, and checks that Retry makes every protected recording ready. */
-async function listViolationsAfterRelaunch({ adapters, protectedIds }) {
-  const app = await createServiceDriver({ adapters });
-  const violations = listStorageViolations(adapters, app.listCaptures());
-  for (const id of protectedIds) {
-    if (app.library.findCapture(id)?.status === "failed")
-      await app.processing.enqueueCapture(id);
-    if (app.library.findCapture(id)?.status !== "ready")
-      violations.push(`lost recording ${id}`);
-  }
-  jest.clearAllTimers();
-  return violations;
 }
 
 async function collectSnapshots(seed) {

@@ -10,6 +10,11 @@ const MODEL_NAMES = [
   "movenet-lightning",
   "movenet-multipose",
 ];
+// Node has WritableStream and Buffer, so the tests pass without these modules. Hermes has neither.
+const HERMES_SUPPORT_SOURCES = [
+  "/node_modules/expo/virtual/streams.js",
+  "/node_modules/truncate-utf8-bytes/browser.js",
+];
 const DEVELOPMENT_SOURCE =
   /^\/(dev|e2e|scripts|tests)\/|\/node_modules\/(@litertjs|canvaskit-wasm|idb-keyval|react-native-web)\//;
 
@@ -48,6 +53,12 @@ function createBundleChecks(exportDirectory, platform) {
         );
       }
     },
+
+    "has WritableStream, and a file name sanitizer without Buffer": () =>
+      assert.deepEqual(
+        HERMES_SUPPORT_SOURCES.filter((source) => !sources.includes(source)),
+        [],
+      ),
 
     "has nothing from dev/, the tests or the preview's packages": () =>
       assert.deepEqual(

@@ -30,12 +30,6 @@ async function enterTitle(text) {
 }
 
 describe("states", () => {
-  test("a photo shows the lock reason at its moment", async () => {
-    await renderDetail(capturePhoto);
-    expect(screen.getByRole("image", { name: "Coat" })).toBeVisible();
-    expect(screen.getByText(/^17\/17 joints ≥ 50%/)).toBeVisible();
-  });
-
   test("a failed capture explains that its original is kept", async () => {
     await renderDetail(captureFailedVideo);
     expect(

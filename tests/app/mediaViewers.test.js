@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 import { videoPlayers } from "./support/fakeExpoVideo";
 import {
   adjustControl,
@@ -11,6 +12,7 @@ import {
 } from "./support/interactions";
 import { performAction } from "./support/renderApp";
 import {
+  capturePhoto,
   captureVideo,
   captureVideoWithoutLocks,
   renderDetail,
@@ -18,6 +20,9 @@ import {
 
 const getChart = () =>
   screen.getByRole("adjustable", { name: "FORM and EMF over time" });
+
+const getTransform = (element) =>
+  StyleSheet.flatten(element.props.style)?.transform;
 
 async function renderPlayer(status = "readyToPlay") {
   await renderDetail(captureVideo);
@@ -128,4 +133,23 @@ describe("seeking", () => {
 test("a video without locks says so", async () => {
   await renderDetail(captureVideoWithoutLocks);
   expect(screen.getByText("No locks in this clip")).toBeVisible();
+});
+
+describe("photo viewer", () => {
+  test("a photo shows the lock reason at its moment", async () => {
+    await renderDetail(capturePhoto);
+    expect(screen.getByRole("image", { name: "Coat" })).toBeVisible();
+    expect(screen.getByText(/^17\/17 joints ≥ 50%/)).toBeVisible();
+  });
+
+  test.each([
+    ["Pinch", [{ scale: 1 }, { scale: 2 }], 2],
+    ["Tap", [{ x: 100, y: 100 }], 3],
+  ])("its %s gesture over %j zooms to %d", async (type, events, scale) => {
+    await renderDetail(capturePhoto);
+    const viewer = screen.getByRole("image", { name: "Coat" });
+    await performGesture(viewer, type, events);
+    const [zoomedView] = viewer.findAll(getTransform);
+    expect(getTransform(zoomedView)).toContainEqual({ scale });
+  });
 });

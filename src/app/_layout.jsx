@@ -12,6 +12,8 @@ export const unstable_settings = { anchor: "index" };
 
 const SCREEN_OPTIONS = {
   headerShown: false,
+  // From iOS 26 the back swipe starts anywhere, where it would compete with the slider and the chart.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: colors.background },
 };
 

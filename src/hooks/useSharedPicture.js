@@ -1,7 +1,7 @@
 import { Skia } from "@shopify/react-native-skia";
 import { useCallback, useState } from "react";
 import { useSharedValue } from "react-native-reanimated";
-import { scheduleOnUI } from "react-native-worklets";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 
 function recordPicture(drawContent) {
   const recorder = Skia.PictureRecorder();
@@ -13,6 +13,10 @@ function recordPicture(drawContent) {
   }
 }
 
+function disposePicture(picture) {
+  picture.dispose();
+}
+
 /** Returns a shared value for `<Picture>`, and a function that redraws it without a React render. */
 export function useSharedPicture() {
   const [emptyPicture] = useState(() => recordPicture(() => {}));
@@ -20,12 +24,12 @@ export function useSharedPicture() {
 
   const redrawPicture = useCallback(
     (drawContent) => {
-      // The UI thread reads the picture, so only that thread can know when it is safe to dispose.
+      // Both threads read the current picture, so the UI thread replaces it and this one then disposes it.
       scheduleOnUI((nextPicture) => {
         "worklet";
         const previousPicture = picture.value;
         picture.value = nextPicture;
-        previousPicture.dispose();
+        scheduleOnRN(disposePicture, previousPicture);
       }, recordPicture(drawContent));
     },
     [picture],

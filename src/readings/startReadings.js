@@ -13,10 +13,7 @@ export function startReadings({ sensors, getTimeMs, onReading }) {
   let baseline = EMPTY_BASELINE;
 
   const unsubscribeSensors = sensors.subscribe((name, vector) => {
-    const magnitude = computeMagnitude(vector);
-    // iOS reports an all-zero field until the magnetometer is calibrated.
-    magnitudes[name] =
-      name === "magnetometer" && magnitude === 0 ? null : magnitude;
+    magnitudes[name] = computeMagnitude(vector);
   });
   const intervalId = setInterval(() => {
     const t = getTimeMs();

@@ -29,9 +29,14 @@ export function createPermissionService({ adapters }) {
     store.setState({ camera: isUndetermined ? null : camera, microphone });
   }
 
+  /** Does nothing on a device whose policy hides the system settings. */
+  function openSettings() {
+    return permissions.openSettings().catch(() => {});
+  }
+
   lifecycle.subscribe((isActive) => {
     if (isActive) refreshPermissions();
   });
 
-  return { store, requestAccess, refreshPermissions };
+  return { store, requestAccess, refreshPermissions, openSettings };
 }

@@ -126,12 +126,38 @@ test("a recorder error keeps a file that is playable", async () => {
 test("a recorder error leaves nothing of an unplayable file", async () => {
   const app = await createServiceDriver();
   await app.startRecording();
-  app.adapters.camera.failRecording(new Error("capture/no-data"));
+  app.adapters.camera.failRecording(new Error("capture/encoder-error"));
   await advanceTime();
   expect([
     ...app.listCaptures(),
     ...app.adapters.files.listFilePaths(),
   ]).toEqual([]);
+});
+
+test("a stop before the first frame leaves no capture and no error", async () => {
+  const app = await createServiceDriver();
+  await app.startRecording();
+  app.adapters.camera.failRecording({ code: "capture/no-data" });
+  await advanceTime();
+  expect([app.getToastKey(), app.listCaptures()]).toEqual([undefined, []]);
+});
+
+test("a camera that unmounts while recording leaves its file for Retry", async () => {
+  const app = await createServiceDriver();
+  await app.startRecording();
+  app.adapters.camera.failRecording({ code: "system/view-not-found" });
+  await advanceTime();
+  expect(app.listCaptures()).toMatchObject([
+    { status: "failed", sourcePath: expect.stringContaining("/source/") },
+  ]);
+});
+
+test("a one-frame recording, which the camera reports as 0 ms, lasts one frame", async () => {
+  const app = await createServiceDriver();
+  expect(await app.recordVideo(0)).toMatchObject({
+    status: "ready",
+    durationMs: 100,
+  });
 });
 
 test("the wake lock is held from recording until processing ends", async () => {

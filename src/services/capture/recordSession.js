@@ -39,7 +39,7 @@ export function recordSession(services, { captureId, startT, stopRecording }) {
     toasts.showError("toasts.recordingStoppedForSpace");
   }
 
-  /** Resolves with the timing fields of the Capture, or with null when the recorder failed. */
+  /** Resolves with the timing fields of the Capture. */
   async function waitForRecorder() {
     const unsubscribeOverlay = liveOverlay.store.subscribe(
       sessionWriter.appendState,
@@ -54,11 +54,10 @@ export function recordSession(services, { captureId, startT, stopRecording }) {
         durationMs: Math.round(durationMs),
         logOffsetMs: Math.max(0, Math.round(stoppedAtMs - durationMs - startT)),
       };
-    } catch {
-      return null;
     } finally {
       clearInterval(intervalId);
       unsubscribeOverlay();
+      await sessionWriter.finishSession();
     }
   }
 
@@ -73,27 +72,32 @@ export function recordSession(services, { captureId, startT, stopRecording }) {
     }
   }
 
-  // Android stops JavaScript timers in the background, so nothing on this path may wait for one.
-  async function saveRecording() {
-    const timing = await waitForRecorder();
-    await sessionWriter.finishSession();
-    if (timing === null) {
-      // A source that could not be listed may be playable, so it is kept.
-      const isPlayable = await hasPlayableSource().catch(() => true);
-      await reportWriteFailure(
-        services,
-        isPlayable ? "toasts.recordingStopped" : "toasts.recordingFailed",
-      );
-      if (!isPlayable) {
-        await library.discardCapture(captureId);
-        return;
-      }
-    }
-    processing.enqueueCapture(captureId, {
-      fields: { ...timing, peakForm: sessionWriter.getPeakForm() },
-      sessionWriter,
-    });
+  function enqueueRecording(timing) {
+    const fields = { ...timing, peakForm: sessionWriter.getPeakForm() };
+    processing.enqueueCapture(captureId, { fields, sessionWriter });
   }
 
-  return { completion: saveRecording(), appendMark: sessionWriter.appendMark };
+  async function handleRecorderError({ code }) {
+    if (code === "capture/no-data") {
+      await library.discardCapture(captureId);
+      return;
+    }
+    // An unmounted camera may still finalise its file, and a source that cannot be listed may be playable.
+    const shouldKeep =
+      code === "system/view-not-found" ||
+      (await hasPlayableSource().catch(() => true));
+    await reportWriteFailure(
+      services,
+      shouldKeep ? "toasts.recordingStopped" : "toasts.recordingFailed",
+    );
+    if (shouldKeep) enqueueRecording();
+    else await library.discardCapture(captureId);
+  }
+
+  // Android stops JavaScript timers in the background, so nothing on this path may wait for one.
+  const completion = waitForRecorder().then(
+    enqueueRecording,
+    handleRecorderError,
+  );
+  return { completion, appendMark: sessionWriter.appendMark };
 }

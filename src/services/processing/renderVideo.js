@@ -32,10 +32,13 @@ function buildVideoJob(capture, source, outputPath) {
       MIN_FRAME_RATE,
       MAX_FRAME_RATE,
     ),
-    // A recording that was interrupted has no stored duration.
-    durationMs: Math.min(
-      capture.durationMs ?? Infinity,
-      source.durationMs - sourceStartMs,
+    // An interrupted recording has no stored duration, and a one-frame recording has 0.
+    durationMs: Math.max(
+      1,
+      Math.min(
+        capture.durationMs || Infinity,
+        source.durationMs - sourceStartMs,
+      ),
     ),
     sourceStartMs,
     logOffsetMs,

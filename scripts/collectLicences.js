@@ -22,6 +22,7 @@ const FONT_PACKAGES = {
 function readLicenceText(filePath) {
   const paragraphs = fs
     .readFileSync(filePath, "utf8")
+    .replace(/^\/\//gm, "")
     .trim()
     .split(/\n\s*\n/);
   return paragraphs

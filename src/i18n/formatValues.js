@@ -17,9 +17,13 @@ export function formatClock(timeMs) {
     : `${minutes}:${seconds}`;
 }
 
+/** Rounds down, as formatClock does, so that no lock appears longer than its video. */
 export function formatDuration(durationMs) {
   if (durationMs >= 60000) return formatClock(durationMs);
-  const seconds = (durationMs / 1000).toFixed(durationMs < 950 ? 1 : 0);
+  const seconds =
+    durationMs < 1000
+      ? Math.floor(durationMs / 100) / 10
+      : Math.floor(durationMs / 1000);
   return translate("units.seconds", { value: seconds });
 }
 

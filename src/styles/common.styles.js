@@ -6,6 +6,15 @@ const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: sizes.sm },
+  wrappingRow: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: sizes.md,
+    rowGap: sizes.xs,
+  },
   centered: { alignItems: "center", justifyContent: "center" },
   centeredText: { textAlign: "center" },
   /** A flexible column whose text starts at the leading edge, whatever its script. */

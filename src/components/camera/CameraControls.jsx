@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    pointerEvents: "none",
   },
   thresholdRow: { gap: sizes.md, paddingHorizontal: sizes.xxl },
   looks: {

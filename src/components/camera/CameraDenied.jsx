@@ -7,7 +7,7 @@ import { useStore } from "@/hooks/useStore";
 import { translate } from "@/i18n/translate";
 
 export default function CameraDenied() {
-  const { adapters, library } = useServices();
+  const { permissions, library } = useServices();
   const hasCaptures = useStore(
     library.store,
     ({ captures }) => captures.length > 0,
@@ -19,7 +19,7 @@ export default function CameraDenied() {
         title={translate("camera.deniedTitle")}
         body={translate("camera.deniedBody")}
         actionTitle={translate("common.openSettings")}
-        onAction={() => adapters.permissions.openSettings()}
+        onAction={permissions.openSettings}
       >
         {hasCaptures && (
           <AppButton

@@ -13,29 +13,23 @@ function Notice({ icon, message, actionTitle, onAction }) {
   return (
     <View style={[commonStyles.row, styles.notice]}>
       <Icon name={icon} size={20} color={colors.emf} />
-      <AppText
-        variant="label"
-        isCompact
-        accessibilityRole="alert"
-        style={[commonStyles.shrink, styles.message]}
-      >
-        {message}
-      </AppText>
-      {onAction && (
-        <AppPressable
-          onPress={onAction}
-          style={[commonStyles.centered, styles.action]}
+      <View style={[commonStyles.wrappingRow, styles.content]}>
+        <AppText
+          variant="label"
+          isCompact
+          accessibilityRole="alert"
+          style={[commonStyles.shrink, styles.message]}
         >
-          <AppText
-            variant="label"
-            isCompact
-            color={colors.primaryOnDark}
-            style={commonStyles.centeredText}
-          >
-            {actionTitle}
-          </AppText>
-        </AppPressable>
-      )}
+          {message}
+        </AppText>
+        {onAction && (
+          <AppPressable onPress={onAction} style={styles.action}>
+            <AppText variant="label" isCompact color={colors.primaryOnDark}>
+              {actionTitle}
+            </AppText>
+          </AppPressable>
+        )}
+      </View>
     </View>
   );
 }
@@ -83,11 +77,11 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radiusLg,
     backgroundColor: colors.card,
   },
-  message: { paddingVertical: sizes.md },
+  content: { rowGap: 0 },
+  message: { paddingVertical: sizes.sm },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: 130,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: sizes.xs,
+    justifyContent: "center",
   },
 });

@@ -12,6 +12,10 @@ import ZoomButton from "./ZoomButton";
 export default function CaptureButtons() {
   const { camera, photos, recording } = useServices();
   const isReady = useStore(camera.store, camera.isReady);
+  const isStarting = useStore(
+    camera.store,
+    (state) => state.status === "starting",
+  );
   const canFlip = useStore(camera.store, (state) => state.capabilities.canFlip);
   const { phase, startT } = useStore(recording.store);
   const isRecording = startT !== null;
@@ -50,7 +54,7 @@ export default function CaptureButtons() {
           <IconButton
             icon="camera-reverse-outline"
             label={translate("camera.flip")}
-            disabled={phase !== "idle"}
+            disabled={isStarting || phase !== "idle"}
             onPress={camera.flipCamera}
             style={styles.button}
           />

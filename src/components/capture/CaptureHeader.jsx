@@ -7,6 +7,8 @@ import { formatDay, formatTimeOfDay } from "@/i18n/formatDates";
 import { formatClock } from "@/i18n/formatValues";
 import { translate } from "@/i18n/translate";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export default function CaptureHeader({
   capture,
   lockCount,
@@ -21,7 +23,10 @@ export default function CaptureHeader({
     `${formatDay(createdAt, new Date(system.getTimeMs()))} ${formatTimeOfDay(createdAt)}`,
     capture.durationMs !== null && formatClock(capture.durationMs),
     lockCount !== undefined &&
-      translate("capture.lockCount", { count: lockCount }),
+      translate("capture.lockCount", { count: lockCount }).replace(
+        " ",
+        NO_BREAK_SPACE,
+      ),
   ];
 
   function openMoreActions() {

@@ -4,6 +4,7 @@ import AppText from "@/components/common/AppText";
 import StoredImage from "@/components/common/StoredImage";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
+import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import { useCaptureData } from "@/hooks/useCaptureData";
 import { useStore } from "@/hooks/useStore";
 import {
@@ -30,9 +31,10 @@ export default function LockRow({
     positionStore,
     (positionMs) => positionMs >= startT && positionMs < endT,
   );
+  const hasThumbnail = !useIsSmallScreen();
   const thumbnail = useCaptureData(
     loadVideoThumbnail,
-    captureId,
+    hasThumbnail ? captureId : null,
     getLockMidpoint(lock),
   );
   const time = formatClock(startT);
@@ -55,11 +57,13 @@ export default function LockRow({
         onPress={() => onSeek(startT)}
         style={styles.seekTarget}
       >
-        <View style={styles.thumbnail}>
-          {thumbnail.value && (
-            <StoredImage path={thumbnail.value} style={commonStyles.fill} />
-          )}
-        </View>
+        {hasThumbnail && (
+          <View style={styles.thumbnail}>
+            {thumbnail.value && (
+              <StoredImage path={thumbnail.value} style={commonStyles.fill} />
+            )}
+          </View>
+        )}
         <View style={[commonStyles.textColumn, styles.description]}>
           <View style={styles.timeRow}>
             <AppText variant="measurement">{time}</AppText>

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
+import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import commonStyles from "@/styles/common.styles";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
@@ -27,6 +28,7 @@ export default function PillGroup({
   contentStyle,
 }) {
   const { fill, selectedFill, selectedText } = VARIANT_COLORS[variant];
+  const paddingHorizontal = useIsSmallScreen() ? 9 : 14;
   return (
     <ScrollView
       horizontal
@@ -51,7 +53,10 @@ export default function PillGroup({
               style={[
                 commonStyles.centered,
                 styles.pill,
-                { backgroundColor: isSelected ? selectedFill : fill },
+                {
+                  paddingHorizontal,
+                  backgroundColor: isSelected ? selectedFill : fill,
+                },
               ]}
             >
               <AppText
@@ -76,7 +81,6 @@ const styles = StyleSheet.create({
   pill: {
     minWidth: sizes.touchTarget,
     minHeight: 34,
-    paddingHorizontal: 14,
     borderRadius: sizes.radiusFull,
     overflow: "hidden",
   },

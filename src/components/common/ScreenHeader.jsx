@@ -1,13 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import sizes from "@/constants/sizes";
+import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import { translate } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import { navigateBack } from "@/utils/navigation";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
+const MAX_LARGE_TITLE_LENGTH = 11;
+
 /** `leading` replaces the back button. With a `subtitle` the title is smaller. */
 export default function ScreenHeader({ title, subtitle, leading, trailing }) {
+  const isLongTitle = title?.length > MAX_LARGE_TITLE_LENGTH;
+  const titleVariant = useIsSmallScreen() || isLongTitle ? "heading" : "title";
   return (
     <View style={styles.header}>
       {leading ?? (
@@ -20,9 +25,9 @@ export default function ScreenHeader({ title, subtitle, leading, trailing }) {
       <View style={commonStyles.textColumn}>
         {title !== undefined && (
           <AppText
-            variant={subtitle ? "section" : "title"}
+            variant={subtitle ? "section" : titleVariant}
             isCompact
-            numberOfLines={1}
+            numberOfLines={isLongTitle && !subtitle ? 2 : 1}
             adjustsFontSizeToFit={!subtitle}
           >
             {title}

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import Icon from "@/components/icons/Icon";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
+import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import commonStyles from "@/styles/common.styles";
 import AppButton from "./AppButton";
 import AppText from "./AppText";
@@ -17,16 +18,24 @@ export default function StatusPanel({
   onAction,
   children,
 }) {
+  const isSmallScreen = useIsSmallScreen();
+  const haloStyle = [styles.halo, { padding: isSmallScreen ? 5 : 18 }];
   return (
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={[commonStyles.centered, styles.panel]}
     >
       {(icon !== undefined || graphic !== undefined) && (
-        <View style={[styles.halo, styles.outerHalo]}>
-          <View style={styles.halo}>
-            <View style={[styles.halo, styles.innerHalo]}>
-              {graphic ?? <Icon name={icon} size={48} color={iconColor} />}
+        <View style={[haloStyle, !isSmallScreen && styles.outerHalo]}>
+          <View style={haloStyle}>
+            <View style={[styles.halo, { padding: isSmallScreen ? 14 : 28 }]}>
+              {graphic ?? (
+                <Icon
+                  name={icon}
+                  size={isSmallScreen ? 32 : 48}
+                  color={iconColor}
+                />
+              )}
             </View>
           </View>
         </View>
@@ -52,19 +61,17 @@ export default function StatusPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: sizes.sm, padding: sizes.xxl },
+  panel: {
+    flexGrow: 1,
+    gap: sizes.sm,
+    paddingHorizontal: sizes.xxl,
+    paddingVertical: sizes.md,
+  },
   halo: {
-    padding: 18,
     borderRadius: sizes.radiusFull,
     backgroundColor: colors.primaryHalo,
   },
   outerHalo: { marginBottom: sizes.md },
-  innerHalo: {
-    width: 104,
-    height: 104,
-    alignItems: "center",
-    justifyContent: "center",
-  },
   body: { maxWidth: 320 },
   action: { marginTop: sizes.md },
 });

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Icon from "@/components/icons/Icon";
 import colors from "@/constants/colors";
@@ -15,7 +15,7 @@ import StoredImage from "./StoredImage";
 
 const SLIDE_DISTANCE = 12;
 
-function getToastAction({ capture, linksToSettings }, adapters) {
+function getToastAction({ capture, linksToSettings }, permissions) {
   if (capture)
     return {
       title: translate("toasts.view"),
@@ -24,15 +24,15 @@ function getToastAction({ capture, linksToSettings }, adapters) {
   if (linksToSettings)
     return {
       title: translate("common.openSettings"),
-      onPress: () => adapters.permissions.openSettings(),
+      onPress: permissions.openSettings,
     };
   return null;
 }
 
 export default function Toast({ toast }) {
-  const { adapters, toasts } = useServices();
+  const { permissions, toasts } = useServices();
   const message = translate(toast.messageKey);
-  const action = getToastAction(toast, adapters);
+  const action = getToastAction(toast, permissions);
   const progress = useEntranceProgress();
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.value,
@@ -62,19 +62,16 @@ export default function Toast({ toast }) {
             color={toast.isError ? colors.emf : colors.lock}
           />
         )}
-        <AppText variant="label" isCompact style={commonStyles.fill}>
-          {message}
-        </AppText>
-        {action && (
-          <AppText
-            variant="label"
-            isCompact
-            color={colors.primaryOnDark}
-            style={styles.action}
-          >
-            {action.title}
+        <View style={[commonStyles.wrappingRow, commonStyles.fill]}>
+          <AppText variant="label" isCompact style={commonStyles.shrink}>
+            {message}
           </AppText>
-        )}
+          {action && (
+            <AppText variant="label" isCompact color={colors.primaryOnDark}>
+              {action.title}
+            </AppText>
+          )}
+        </View>{" "}
       </AppPressable>
     </Animated.View>
   );
@@ -94,5 +91,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   thumbnail: { width: 40, height: 40, borderRadius: sizes.radiusSm },
-  action: { maxWidth: "42%", textAlign: "center" },
 });

@@ -4,6 +4,7 @@ import AppText from "@/components/common/AppText";
 import Icon from "@/components/icons/Icon";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
+import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import { useServices } from "@/hooks/useServices";
 import { describeCapture } from "@/i18n/describeCapture";
 import { translate } from "@/i18n/translate";
@@ -19,6 +20,7 @@ export default function CaptureTile({
   onToggleSelection,
 }) {
   const { processing } = useServices();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <View style={galleryStyles.tile}>
       <AppPressable
@@ -51,18 +53,24 @@ export default function CaptureTile({
       </AppPressable>
       {capture.status === "failed" && !isSelecting && (
         <AppPressable
+          aria-label={`${translate("common.retry")}, ${capture.title}`}
           onPress={() => processing.enqueueCapture(capture.id)}
           style={[commonStyles.centered, styles.retryTarget]}
         >
           <View style={styles.retryPill}>
-            <AppText
-              variant="smallLabel"
-              isCompact
-              numberOfLines={1}
-              color={colors.background}
-            >
-              {translate("common.retry")}
-            </AppText>
+            {isSmallScreen ? (
+              <Icon name="refresh" size={16} color={colors.background} />
+            ) : (
+              <AppText
+                variant="smallLabel"
+                isCompact
+                adjustsFontSizeToFit
+                numberOfLines={1}
+                color={colors.background}
+              >
+                {translate("common.retry")}
+              </AppText>
+            )}
           </View>
         </AppPressable>
       )}

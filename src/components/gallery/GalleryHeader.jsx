@@ -3,6 +3,7 @@ import IconButton from "@/components/common/IconButton";
 import ScreenHeader from "@/components/common/ScreenHeader";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
+import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import { translate } from "@/i18n/translate";
 
 export default function GalleryHeader({
@@ -12,6 +13,7 @@ export default function GalleryHeader({
   onEndSelection,
   onDelete,
 }) {
+  const isSmallScreen = useIsSmallScreen();
   if (selectedIds) {
     return (
       <ScreenHeader
@@ -42,10 +44,11 @@ export default function GalleryHeader({
       trailing={
         canSelect && (
           <IconButton
+            icon={isSmallScreen ? "checkmark-circle-outline" : undefined}
             text={selectTitle}
             label={selectTitle}
             onPress={onStartSelection}
-            style={styles.selectButton}
+            style={!isSmallScreen && styles.selectButton}
           />
         )
       }

@@ -50,6 +50,7 @@ export default function BottomSheet({ title, children, footer, onClose }) {
       role="dialog"
       aria-label={title}
       aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >

@@ -10,6 +10,7 @@ import Screen from "@/components/common/Screen";
 import BrandMark from "@/components/icons/BrandMark";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
+import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import { useServices } from "@/hooks/useServices";
 import { translate } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
@@ -27,6 +28,7 @@ const STATEMENTS = [
 export default function FirstRunNotice() {
   const { permissions, settings } = useServices();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   const [isRequesting, setIsRequesting] = useState(false);
 
   async function completeOnboarding() {
@@ -61,13 +63,17 @@ export default function FirstRunNotice() {
             <BrandMark size={40} />
             <AppText variant="section">Pareido</AppText>
           </View>
-          <AppText variant="title" isCompact style={styles.headline}>
+          <AppText
+            variant={isSmallScreen ? "heading" : "title"}
+            isCompact
+            style={styles.headline}
+          >
             {translate("onboarding.headline")}
           </AppText>
           {STATEMENTS.map(({ key, icon, color }) => (
             <IconRow
               key={key}
-              icon={icon}
+              icon={isSmallScreen ? undefined : icon}
               iconColor={color}
               title={translate(`onboarding.${key}Title`)}
               hint={translate(`onboarding.${key}Body`)}
@@ -91,7 +97,7 @@ export default function FirstRunNotice() {
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 150, marginBottom: -56 },
+  hero: { flexGrow: 1, minHeight: 170, marginBottom: -56 },
   fade: { flex: 1, marginBottom: -1 },
   statements: { paddingHorizontal: sizes.xxl, paddingBottom: sizes.md },
   brand: { gap: sizes.md },

@@ -1,5 +1,8 @@
 import { use } from "react";
+import { View } from "react-native";
 import App from "@/App";
+import { resolveLanguage } from "@/i18n/resolveLanguage";
+import commonStyles from "@/styles/common.styles";
 import { latestPoseStore } from "./camera/PreviewCameraView";
 import { createPreviewAdapters } from "./preview/createPreviewAdapters";
 import { optionsStore, setOptions } from "./preview/options";
@@ -20,5 +23,12 @@ const adaptersPromise = createPreviewAdapters().then((adapters) => {
 });
 
 export default function PreviewApp() {
-  return <App adapters={use(adaptersPromise)} />;
+  const adapters = use(adaptersPromise);
+  const { language } = resolveLanguage(adapters.system.getLanguageTags());
+  // react-native-web resolves start and end styles from `lang`, not from the `direction` style.
+  return (
+    <View lang={language} style={commonStyles.fill}>
+      <App adapters={adapters} />
+    </View>
+  );
 }

@@ -8,7 +8,7 @@ const COLOR_VARIABLES = Object.fromEntries(
   Object.entries(colors).map(([name, color]) => [`--${name}`, color]),
 );
 
-/** An iframe gives the app a phone-sized window, which useWindowDimensions and Modal depend on. */
+/** An iframe gives the app a phone-sized window, which useWindowDimensions depends on. */
 export default function PhoneFrame() {
   const [appUrl] = useState(window.location.href);
   const { language } = useOptions();

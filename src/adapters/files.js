@@ -3,14 +3,16 @@ import {
   copyAsync,
   deleteAsync,
   getFreeDiskStorageAsync,
+  readDirectoryAsync,
 } from "expo-file-system/legacy";
 import { getUri } from "./paths";
 
 export { getUri };
 
+/** Uses the legacy API because Directory.list builds a native object per entry on the JavaScript thread. */
 export async function listDirectory(path) {
-  const directory = new Directory(getUri(path));
-  return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  const uri = getUri(path);
+  return new Directory(uri).exists ? readDirectoryAsync(uri) : [];
 }
 
 export async function createDirectory(path) {

@@ -85,12 +85,6 @@ export class Directory extends Entry {
   get exists() {
     return fakeDisk.isDirectory(this.path);
   }
-  list() {
-    if (!this.exists) throw new Error(`No such directory: ${this.path}`);
-    return fakeDisk
-      .listChildren(this.path)
-      .map((path) => ({ name: basename(path) }));
-  }
   create({ intermediates = false, idempotent = false } = {}) {
     const hasParent = fakeDisk.isDirectory(dirname(this.path));
     if ((this.exists && !idempotent) || (!hasParent && !intermediates)) {
@@ -115,6 +109,11 @@ export const Paths = {
 
 export const legacy = {
   getFreeDiskStorageAsync: async () => fakeDisk.freeBytes,
+  async readDirectoryAsync(uri) {
+    const { exists, path } = new Directory(uri);
+    if (!exists) throw new Error(`No such directory: ${path}`);
+    return fakeDisk.listChildren(path).map((childPath) => basename(childPath));
+  },
   async copyAsync({ from, to }) {
     fakeDisk.writeFile(parseFileUri(to), fakeDisk.readFile(parseFileUri(from)));
   },

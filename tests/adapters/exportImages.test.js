@@ -89,9 +89,7 @@ describe("exportPhoto", () => {
 
   test("rejects when the disk fills during the write", async () => {
     fakeDisk.freeBytes = 1000;
-    await expect(compositor.exportPhoto(JOB)).rejects.toThrow(
-      /Short write|No space/,
-    );
+    await expect(compositor.exportPhoto(JOB)).rejects.toThrow("No space");
   });
 });
 

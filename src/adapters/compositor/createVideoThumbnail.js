@@ -33,7 +33,7 @@ async function readFrameData(videoPath, timeMs) {
 export async function createVideoThumbnail({ videoPath, timeMs, outputPath }) {
   const frameData = await readFrameData(videoPath, timeMs);
   try {
-    writeEncodedImage(
+    await writeEncodedImage(
       outputPath,
       await photoWorker.runWorklet(renderThumbnail, frameData),
     );

@@ -24,8 +24,8 @@ export async function exportPhoto(job) {
     const { photo, thumbnail } = await withFontData((fontData) =>
       photoWorker.runWorklet(renderPhoto, photoData, fontData, job),
     );
-    writeEncodedImage(job.outputPath, photo);
-    writeEncodedImage(job.thumbnailPath, thumbnail);
+    await writeEncodedImage(job.outputPath, photo);
+    await writeEncodedImage(job.thumbnailPath, thumbnail);
   } finally {
     photoData.dispose();
   }

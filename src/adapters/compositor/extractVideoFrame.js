@@ -30,7 +30,7 @@ export async function extractVideoFrame({ videoPath, timeMs, outputPath }) {
   const timer = setTimeout(worker.replaceThread, TIMEOUT_MS);
   try {
     const path = getAbsolutePath(videoPath);
-    writeEncodedImage(
+    await writeEncodedImage(
       outputPath,
       await worker.runWorklet(renderFrame, path, timeMs),
     );

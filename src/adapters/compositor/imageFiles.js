@@ -1,5 +1,6 @@
 import { Skia } from "@shopify/react-native-skia";
 import { File } from "expo-file-system";
+import { writeAsStringAsync } from "expo-file-system/legacy";
 import { getUri } from "../paths";
 
 /** Returns a file as SkData. Skia.Data.fromURI has no rejection path for an unreadable file. */
@@ -15,15 +16,7 @@ export function encodeImage(image, format, quality) {
   return base64;
 }
 
-/** Writes the result of `encodeImage`. File.write decodes it natively, but ignores a short write on Android. */
+/** Writes the result of `encodeImage`. Uses the legacy API because File.write decodes on the JavaScript thread. */
 export function writeEncodedImage(path, base64) {
-  const file = new File(getUri(path));
-  file.write(base64, { encoding: "base64" });
-  const paddingLength = base64.slice(-2).split("=").length - 1;
-  const expectedSize = (base64.length / 4) * 3 - paddingLength;
-  if (file.size !== expectedSize) {
-    throw new Error(
-      `Short write: path=${path}, size=${file.size}, expectedSize=${expectedSize}`,
-    );
-  }
+  return writeAsStringAsync(getUri(path), base64, { encoding: "base64" });
 }

@@ -62,15 +62,6 @@ export class File extends Entry {
     fakeDisk.readFile(this.path);
     return new FileHandle(this.path);
   }
-  /** Android ignores a short write. */
-  write(text, { encoding = "utf8" } = {}) {
-    const bytes = Buffer.from(text, encoding);
-    const isTruncated = Platform.OS === "android";
-    fakeDisk.writeFile(
-      this.path,
-      isTruncated ? bytes.subarray(0, fakeDisk.freeBytes) : bytes,
-    );
-  }
   delete() {
     fakeDisk.readFile(this.path);
     fakeDisk.deleteTree(this.path);
@@ -113,6 +104,9 @@ export const legacy = {
     const { exists, path } = new Directory(uri);
     if (!exists) throw new Error(`No such directory: ${path}`);
     return fakeDisk.listChildren(path).map((childPath) => basename(childPath));
+  },
+  async writeAsStringAsync(uri, text, { encoding = "utf8" } = {}) {
+    fakeDisk.writeFile(parseFileUri(uri), Buffer.from(text, encoding));
   },
   async copyAsync({ from, to }) {
     fakeDisk.writeFile(parseFileUri(to), fakeDisk.readFile(parseFileUri(from)));

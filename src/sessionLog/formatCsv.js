@@ -4,6 +4,8 @@ import { toPercent } from "@/utils/numbers";
 // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
 const BYTE_ORDER_MARK = "\uFEFF";
 const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+const NEWLINE = "\r\n";
+const CHUNK_ROW_COUNT = 500;
 
 const COLUMNS = {
   time_ms: (event) => event.t,
@@ -21,13 +23,17 @@ const COLUMNS = {
   energy: (event) => event.reading?.energy,
 };
 
-/** Returns `events` as CSV. Text that a spreadsheet would evaluate is escaped. */
-export function formatCsv(events) {
+function formatRows(events) {
   const rows = events.map((event) =>
     Object.values(COLUMNS).map((getCell) => getCell(event)),
   );
-  return (
-    BYTE_ORDER_MARK +
-    unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA_PREFIX })
-  );
+  return unparse(rows, { newline: NEWLINE, escapeFormulae: FORMULA_PREFIX });
+}
+
+/** Yields the CSV of `events` in chunks of bounded size. Text that a spreadsheet would evaluate is escaped. */
+export function* formatCsvChunks(events) {
+  yield BYTE_ORDER_MARK + Object.keys(COLUMNS).join(",");
+  for (let start = 0; start < events.length; start += CHUNK_ROW_COUNT) {
+    yield NEWLINE + formatRows(events.slice(start, start + CHUNK_ROW_COUNT));
+  }
 }

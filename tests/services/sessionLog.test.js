@@ -134,3 +134,14 @@ test("the inspector's limit is the highest threshold that three consecutive fram
     person: { score: 0.57 },
   });
 });
+
+test("a timer runs while the CSV is being formatted", async () => {
+  const app = await createServiceDriver();
+  const capture = await app.recordVideo(2000);
+  const { sharedFiles } = app.adapters.sharing;
+  let sharedCountAtTimer;
+  setTimeout(() => (sharedCountAtTimer = sharedFiles.length), 0);
+  app.sharing.shareSessionLog(capture);
+  await advanceTime(10);
+  expect([sharedCountAtTimer, sharedFiles.length]).toEqual([0, 1]);
+});

@@ -2,7 +2,7 @@ import { parse } from "papaparse";
 import { buildChartPaths } from "@/sessionLog/buildChartPaths";
 import { buildLogRows } from "@/sessionLog/buildLogRows";
 import { decodeEvent, encodeEvent } from "@/sessionLog/eventCodec";
-import { formatCsv } from "@/sessionLog/formatCsv";
+import { formatCsvChunks } from "@/sessionLog/formatCsv";
 import { summarizeEvents } from "@/sessionLog/summarizeEvents";
 
 const EVENTS = [
@@ -14,6 +14,10 @@ const EVENTS = [
   "unlock",
   "mark",
 ].map((kind) => ({ kind }));
+
+function formatCsv(events) {
+  return [...formatCsvChunks(events)].join("");
+}
 
 function formatWordCell(word) {
   const event = decodeEvent(
@@ -77,6 +81,15 @@ test("the chart leaves a gap where FORM is missing", () => {
 
 test("the CSV starts with a byte order mark and a header", () => {
   expect(formatCsv([])).toMatch(/^\uFEFFtime_ms,kind,/);
+});
+
+test("the CSV keeps every row in order across chunks", () => {
+  const times = Array.from({ length: 1001 }, (_, index) => index);
+  const events = times.map((t) =>
+    decodeEvent(encodeEvent({ kind: "mark", t })),
+  );
+  const { data } = parse(formatCsv(events), { header: true });
+  expect(data.map((row) => Number(row.time_ms))).toEqual(times);
 });
 
 test.each(["an old coat, waiting", 'a "quiet" room', "廊下の足音", "ظل قديم"])(

@@ -5,6 +5,8 @@ const WALK_VIDEO = 0;
 const QUIET_VIDEO = 1;
 const PHOTO = 2;
 
+const PLAYBACK_MS = 1500;
+
 async function openCapture(screens, index, options) {
   const capture = (await screens.restoreLibrary())[index];
   await screens.openApp({ path: `/gallery/${capture.id}`, ...options });
@@ -23,6 +25,9 @@ async function showLogFilter(screens, key) {
 test("video, inspector and log", async ({ page, screens }) => {
   await openCapture(screens, WALK_VIDEO);
   await screens.tapControl("capture.lockAt");
+  await screens.tapControl("capture.play");
+  await page.waitForTimeout(PLAYBACK_MS);
+  await screens.tapControl("capture.pause");
   await screens.saveScreenshot(
     "detail-video",
     screens.findByText("capture.strongestLocks"),

@@ -46,4 +46,14 @@ const textStyles = StyleSheet.create({
   },
 });
 
+/** Replaces Inter for the scripts that it lacks, whose fallback glyphs would otherwise never be bold. */
+export const systemFontStyles = StyleSheet.create({
+  title: { fontFamily: "System", fontWeight: "800" },
+  heading: { fontFamily: "System", fontWeight: "800" },
+  section: { fontFamily: "System", fontWeight: "800" },
+  row: { fontFamily: "System", fontWeight: "700" },
+  label: { fontFamily: "System", fontWeight: "600" },
+  smallLabel: { fontFamily: "System", fontWeight: "600" },
+});
+
 export default textStyles;

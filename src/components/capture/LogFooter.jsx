@@ -1,15 +1,27 @@
+import { View } from "react-native";
 import AppText from "@/components/common/AppText";
 import { translate } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import PendingData from "./PendingData";
 
+const ROW_HEIGHT = 52;
+const MIN_ROW_COUNT = 6;
+
+/** Pads a short list, so that choosing a filter does not scroll the filters away from the finger. */
 export default function LogFooter({ log, filter }) {
-  if (log.isLoading || log.hasError)
-    return <PendingData status={log.hasError ? "error" : "loading"} />;
-  if (log.rows.length > 0) return null;
+  const isPending = log.isLoading || log.hasError;
   return (
-    <AppText style={commonStyles.emptyText}>
-      {translate(`log.empty.${filter}`)}
-    </AppText>
+    <View
+      style={{
+        minHeight: Math.max(0, MIN_ROW_COUNT - log.rows.length) * ROW_HEIGHT,
+      }}
+    >
+      {isPending && <PendingData status={log.hasError ? "error" : "loading"} />}
+      {!isPending && log.rows.length === 0 && (
+        <AppText style={commonStyles.emptyText}>
+          {translate(`log.empty.${filter}`)}
+        </AppText>
+      )}
+    </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
+import { isRightToLeft } from "@/i18n/translate";
 import textStyles from "@/styles/text.styles";
 
 export default function AppInput({ label, hasError = false, style, ...props }) {
@@ -17,6 +18,7 @@ export default function AppInput({ label, hasError = false, style, ...props }) {
       style={[
         textStyles.input,
         styles.input,
+        isRightToLeft() && styles.rightAligned,
         isFocused && styles.focused,
         hasError && styles.invalid,
         style,
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radiusMd,
     backgroundColor: colors.control,
   },
+  rightAligned: { textAlign: "right" },
   focused: { borderColor: colors.primaryOnDark },
   invalid: { borderColor: colors.destructiveText },
 });

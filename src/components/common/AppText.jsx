@@ -1,5 +1,7 @@
 import { Text } from "react-native";
-import textStyles from "@/styles/text.styles";
+import { SCRIPT_FONT_FAMILIES } from "@/constants/overlay";
+import { getLanguage } from "@/i18n/translate";
+import textStyles, { systemFontStyles } from "@/styles/text.styles";
 
 const HEADER_VARIANTS = ["title", "heading", "section"];
 const MAX_FONT_SCALE = 2;
@@ -13,6 +15,7 @@ export default function AppText({
   style,
   ...props
 }) {
+  const needsSystemFont = getLanguage() in SCRIPT_FONT_FAMILIES;
   return (
     <Text
       accessibilityRole={
@@ -21,7 +24,12 @@ export default function AppText({
       maxFontSizeMultiplier={
         isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
       }
-      style={[textStyles[variant], color && { color }, style]}
+      style={[
+        textStyles[variant],
+        needsSystemFont && systemFontStyles[variant],
+        color && { color },
+        style,
+      ]}
       {...props}
     />
   );

@@ -79,7 +79,7 @@ export default function Toast({ toast }) {
 
 const styles = StyleSheet.create({
   toast: {
-    minHeight: sizes.buttonHeight,
+    minHeight: 58,
     flexDirection: "row",
     alignItems: "center",
     gap: sizes.md,

@@ -8,7 +8,7 @@ import commonStyles from "@/styles/common.styles";
 import { TOP_BAR_HEIGHT } from "@/utils/viewfinderLayout";
 import Toast from "./Toast";
 
-const CAMERA_CONTROLS_CLEARANCE = 192;
+const CAMERA_CONTROLS_CLEARANCE = 198;
 
 /** Shows the current toast below the header or, on the Camera, above the controls and clear of the readings. */
 export default function ToastHost() {

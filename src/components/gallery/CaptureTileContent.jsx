@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/components/common/AppText";
 import ProcessingRing from "@/components/common/ProcessingRing";
@@ -43,6 +44,17 @@ export default function CaptureTileContent({ capture }) {
   return (
     <View style={styles.ready}>
       <StoredImage path={capture.thumbPath} style={StyleSheet.absoluteFill} />
+      {/* Dims the overlay's own panels and caption, which lie beneath the badges. */}
+      <LinearGradient
+        colors={[
+          colors.panel,
+          colors.scrimClear,
+          colors.scrimClear,
+          colors.panel,
+        ]}
+        locations={[0.08, 0.24, 0.72, 0.86]}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={commonStyles.badge}>
         <AppText variant="smallMeasurement" isCompact color={colors.lock}>
           {formatPercent(capture.peakForm)}

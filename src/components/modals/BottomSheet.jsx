@@ -122,6 +122,10 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radiusFull,
     backgroundColor: colors.track,
   },
-  content: { gap: sizes.sm, paddingHorizontal: sizes.xl },
+  content: {
+    paddingBottom: sizes.xxs,
+    gap: sizes.sm,
+    paddingHorizontal: sizes.xl,
+  },
   footer: { gap: sizes.sm, paddingHorizontal: sizes.xl, paddingTop: sizes.lg },
 });

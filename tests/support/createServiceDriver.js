@@ -16,7 +16,7 @@ const CAPABILITIES = {
 };
 const UPDATE_INTERVAL_MS = 100;
 
-export const START_TIME = new Date("2027-01-08T23:00:00Z");
+const START_TIME = new Date("2027-01-08T23:00:00Z");
 
 /** Gives every test in the calling file fake timers that start at START_TIME. */
 export function installFakeClock() {

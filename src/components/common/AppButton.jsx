@@ -26,6 +26,7 @@ export default function AppButton({
       aria-label={title}
       disabled={disabled || isBusy}
       onPress={onPress}
+      pressedStyle={variant === "primary" ? styles.pressedPrimary : undefined}
       style={[
         commonStyles.row,
         styles.button,
@@ -57,4 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: sizes.xs,
     borderRadius: sizes.radiusMd,
   },
+  pressedPrimary: { backgroundColor: colors.primaryPressed },
 });

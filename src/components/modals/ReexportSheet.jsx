@@ -51,6 +51,7 @@ export default function ReexportSheet({ capture, onClose }) {
       <AppText>{translate("reexport.body")}</AppText>
       <LookTiles
         value={options.look ?? capture.look}
+        style={commonStyles.flushRow}
         onChange={(look) => setOptions({ ...options, look })}
       />
       {SWITCHES.map(({ name, icon, titleKey }) => (

@@ -1,6 +1,6 @@
 import { readTrackChunk } from "@/repositories/trackRepository";
 
-export const STALL_TIMEOUT_MS = 20000;
+const STALL_TIMEOUT_MS = 20000;
 
 /** Runs a VideoJob. Rejects when it fails, is aborted by `signal`, or reports no progress for STALL_TIMEOUT_MS. */
 export async function exportFrames(

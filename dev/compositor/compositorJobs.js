@@ -11,6 +11,7 @@ import { loadFontData } from "@/overlay/loadFontData";
 import { getRgbaInfo } from "../preview/pixels";
 import { callRemote } from "../preview/remoteCalls";
 import { openVideoEncoder } from "../preview/videoEncoder";
+import { acquireSurface } from "./acquireSurface";
 import { openVideoDecoder } from "./videoDecoder";
 
 const FRAME_JPEG_QUALITY = 90;
@@ -41,21 +42,6 @@ async function runGenerator(generator) {
   return step.value;
 }
 
-function hasGpu() {
-  const gl = new OffscreenCanvas(1, 1).getContext("webgl2");
-  const extension = gl.getExtension("WEBGL_debug_renderer_info");
-  const rendererName = gl.getParameter(extension.UNMASKED_RENDERER_WEBGL);
-  return !rendererName.includes("SwiftShader");
-}
-
-/** Without a GPU, Skia's CPU rasteriser is faster than software WebGL, except for the look shaders. */
-function createVideoSurface({ width, height, look, overlayOverrides }) {
-  const hasShader = (overlayOverrides?.look ?? look) !== "normal";
-  return hasShader || hasGpu()
-    ? Skia.Surface.MakeOffscreen(width, height)
-    : Skia.Surface.Make(width, height);
-}
-
 /** Resolves with the JPEG bytes `{ photo, thumbnail }`. */
 export function renderPhoto({ job, sourceBytes }) {
   return runWithResources(job.labels, (resources) =>
@@ -64,6 +50,7 @@ export function renderPhoto({ job, sourceBytes }) {
       resources,
       job,
       encodeImage,
+      (width, height) => acquireSurface(width, height, job.overlayState.look),
     ),
   );
 }
@@ -73,7 +60,11 @@ export async function renderVideo({ job, sourceBytes, pagePort }) {
   const { width, height, frameRate } = job;
   const decoder = await openVideoDecoder(sourceBytes, job.sourceStartMs);
   const encoder = await openVideoEncoder({ width, height, frameRate });
-  const surface = createVideoSurface(job);
+  const surface = acquireSurface(
+    width,
+    height,
+    job.overlayOverrides?.look ?? job.look,
+  );
   const canvas = surface.getCanvas();
   let isCancelled = false;
 

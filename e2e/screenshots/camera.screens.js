@@ -89,11 +89,15 @@ for (const wordLanguage of ["en", "ja", "ar"]) {
     const countSentences = async () =>
       (await viewfinder.getAttribute("aria-label")).split(". ").length;
     const countWithoutWord = await countSentences();
-    await expect
-      .poll(countSentences, { intervals: [100] })
-      .toBe(countWithoutWord + 1);
-    // A word lasts 3 s, which a slow screenshot could miss.
-    await page.clock.pauseAt(Date.now() + 1000);
+    // A word lasts 3 s, so the clock is paused for the screenshot. If that is too late, the next word is used.
+    await expect(async () => {
+      await page.clock.resume();
+      await expect
+        .poll(countSentences, { intervals: [100] })
+        .toBe(countWithoutWord + 1);
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 800);
+      expect(await countSentences()).toBe(countWithoutWord + 1);
+    }).toPass({ timeout: 120_000 });
     await screens.saveScreenshot(`camera-word-${wordLanguage}`, viewfinder);
   });
 }

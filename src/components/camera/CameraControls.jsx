@@ -30,7 +30,7 @@ export default function CameraControls({ onLayout }) {
     >
       <LinearGradient
         colors={[colors.scrimClear, colors.panel, colors.background]}
-        locations={[0, 0.2, 0.85]}
+        locations={[0, 0.2, 0.62]}
         style={styles.scrim}
       />
       <ProcessingNotice />

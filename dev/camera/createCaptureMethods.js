@@ -7,7 +7,7 @@ const VIDEO_FORMAT = { width: 540, height: 720, frameRate: 10 };
 const FRAME_INTERVAL_MS = 1000 / VIDEO_FORMAT.frameRate;
 const JPEG_OPTIONS = { type: "image/jpeg", quality: 0.92 };
 
-/** Returns CameraView's ref methods. `getCamera()` returns `{ scene, drawFeed, isAudioEnabled }`. */
+/** Returns CameraView's ref methods. `getCamera()` returns `{ scene, drawFeed, isAudioEnabled, onFocus }`. */
 export function createCaptureMethods(files, getCamera) {
   let activeRecording = null;
 
@@ -58,6 +58,8 @@ export function createCaptureMethods(files, getCamera) {
         activeRecording.stoppedAtMs = Date.now();
       }
     },
-    async focusAt() {},
+    async focusAt(point) {
+      getCamera().onFocus(point);
+    },
   };
 }

@@ -6,10 +6,16 @@ import {
 } from "../adapters/fakeDevice";
 import PreviewCameraView from "../camera/PreviewCameraView";
 import { createPreviewCompositor } from "../compositor/createPreviewCompositor";
+import { createSeededRandom } from "../createSeededRandom";
 import { observeOptions, optionsStore } from "./options";
 import { createPreviewPermissions } from "./permissions";
 import { createPreviewSensors } from "./sensors";
 import { createPreviewFiles, createPreviewKeyValueStore } from "./storage";
+
+const getSeededRandom = createSeededRandom(1);
+
+const getRandom = () =>
+  optionsStore.getState().seededWords ? getSeededRandom() : Math.random();
 
 function getLanguageTags() {
   const { language } = optionsStore.getState();
@@ -20,6 +26,9 @@ export async function createPreviewAdapters() {
   const files = await createPreviewFiles();
   const lifecycle = createFakeLifecycle();
   observeOptions(({ background }) => lifecycle.setActive(!background));
+
+  // A picture cannot be refocused, so the requests are only kept for tests.
+  const focusPoints = [];
 
   async function downloadFile(path) {
     const link = document.createElement("a");
@@ -32,7 +41,14 @@ export async function createPreviewAdapters() {
   return {
     files,
     lifecycle,
-    CameraView: (props) => <PreviewCameraView {...props} files={files} />,
+    camera: { focusPoints },
+    CameraView: (props) => (
+      <PreviewCameraView
+        {...props}
+        files={files}
+        onFocus={(point) => focusPoints.push(point)}
+      />
+    ),
     compositor: createPreviewCompositor(files),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
@@ -41,6 +57,6 @@ export async function createPreviewAdapters() {
     photoLibrary: { saveFile: downloadFile },
     sensors: createPreviewSensors(),
     sharing: { shareFile: downloadFile },
-    system: createFakeSystem({ getRandom: Math.random, getLanguageTags }),
+    system: createFakeSystem({ getRandom, getLanguageTags }),
   };
 }

@@ -3,6 +3,7 @@ import { createStore } from "@/state/createStore";
 import { POSE_REPLAYS } from "../adapters/fakePoseSource";
 
 const STORAGE_KEY = "previewOptions";
+const PENDING_SETTINGS_KEY = "previewPendingSettings";
 
 /** The allowed values of each option, default first. docs/preview.md describes them. */
 export const OPTION_VALUES = {
@@ -33,6 +34,7 @@ export const OPTION_VALUES = {
   export: ["working", "failing", "paused"],
   diskFull: [false, true],
   slowStorage: [false, true],
+  seededWords: [false, true],
 };
 
 function readStoredOptions() {
@@ -76,7 +78,7 @@ export function observeOptions(listener) {
 }
 
 /** Returns a URL parameter and removes it, so that a reload does not undo later changes. */
-export function consumeUrlParameter(name) {
+function consumeUrlParameter(name) {
   const url = new URL(window.location.href);
   const value = url.searchParams.get(name);
   if (value !== null) {
@@ -86,6 +88,17 @@ export function consumeUrlParameter(name) {
   return value;
 }
 
+/** Returns the JSON of the `settings` URL parameter once, also inside the app's iframe, and then null. */
+export function takePendingSettings() {
+  const settingsJson = sessionStorage.getItem(PENDING_SETTINGS_KEY);
+  sessionStorage.removeItem(PENDING_SETTINGS_KEY);
+  return settingsJson;
+}
+
+// These run before the router loads, because it restores the parameters that it has read.
+const urlSettingsJson = consumeUrlParameter("settings");
+if (urlSettingsJson)
+  sessionStorage.setItem(PENDING_SETTINGS_KEY, urlSettingsJson);
 for (const name of Object.keys(OPTION_VALUES)) {
   const value = consumeUrlParameter(name);
   if (value !== null) setOptions({ [name]: value });

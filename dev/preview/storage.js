@@ -1,6 +1,6 @@
 import { createFakeFiles } from "../adapters/fakeFiles";
 import { createFakeKeyValueStore } from "../adapters/fakeKeyValueStore";
-import { consumeUrlParameter, observeOptions, optionsStore } from "./options";
+import { observeOptions, optionsStore, takePendingSettings } from "./options";
 import { loadPersistedMap } from "./persistedMap";
 import { sleep } from "./sleep";
 
@@ -46,7 +46,7 @@ export async function createPreviewFiles() {
 }
 
 async function mergeUrlSettings(store) {
-  const settingsJson = consumeUrlParameter("settings");
+  const settingsJson = takePendingSettings();
   if (settingsJson === null) return;
   const storedSettings = JSON.parse(await store.getItem(SETTINGS_KEY));
   const settings = { ...storedSettings, ...JSON.parse(settingsJson) };

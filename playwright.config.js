@@ -11,10 +11,14 @@ module.exports = defineConfig({
   testMatch: "e2e/*.spec.js",
   outputDir: path.join(__dirname, "test-results", String(port)),
   globalSetup: require.resolve("./e2e/support/buildBundles"),
-  // One page already occupies two cores: one for the models and one for software rendering.
-  workers: 1,
+  // One busy page occupies two cores. Tests tagged @long mostly wait, so they run beside the others.
+  workers: 2,
+  projects: [
+    { name: "long", grep: /@long/, workers: 1 },
+    { name: "short", grepInvert: /@long/, workers: 1 },
+  ],
   timeout: 120_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: 30_000, toPass: { timeout: 30_000, intervals: [100] } },
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {
@@ -27,7 +31,12 @@ module.exports = defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--disable-gpu", "--disable-quic"],
+      args: [
+        "--disable-gpu",
+        "--disable-quic",
+        // Every test's window otherwise renders two hidden address-bar pages.
+        "--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+      ],
     },
   },
   webServer: {

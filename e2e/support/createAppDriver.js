@@ -1,12 +1,16 @@
 const { expect } = require("@playwright/test");
+const { decodeSessionEvents } = require("./sessionEvents");
 
-const PROCESSING_TIMEOUT_MS = 300_000;
+const PROCESSING_POLL = { intervals: [200], timeout: 300_000 };
 
 /** Returns functions that control the preview in `page` and read what it has stored. */
 function createAppDriver(page) {
   const waitForPreview = () => page.waitForFunction(() => window.preview);
   const flushStorage = () =>
     page.evaluate(() => window.preview?.flushStorage());
+
+  const listFilePaths = () =>
+    page.evaluate(() => window.preview.adapters.files.listFilePaths());
 
   /** Resolves with the whole key-value store as an object of strings. */
   const readStoredValues = () =>
@@ -24,6 +28,7 @@ function createAppDriver(page) {
 
   return {
     listCaptures,
+    listFilePaths,
     readStoredValues,
 
     /** Opens `path` past the first-run notice. Other fields are the options in docs/preview.md. */
@@ -60,15 +65,30 @@ function createAppDriver(page) {
       await page.waitForFunction(
         (timeMs) => window.preview.getPoseFrame()?.t > timeMs,
         startMs,
+        { polling: 20 },
       );
       return page.evaluate(() => window.preview.getPoseFrame());
     },
 
+    /** Resolves with the stored events of `capture`: those of `kind`, or all of them. */
+    async listEvents(capture, kind) {
+      const events = decodeSessionEvents(await readStoredValues(), capture);
+      return kind ? events.filter((event) => event.kind === kind) : events;
+    },
+
+    listFocusPoints: () =>
+      page.evaluate(() => window.preview.adapters.camera.focusPoints),
+
     listPermissionRequests: () =>
       page.evaluate(() => window.preview.adapters.permissions.requests),
 
-    listFilePaths: () =>
-      page.evaluate(() => window.preview.adapters.files.listFilePaths()),
+    /** Resolves with every file path and storage key that belongs to `capture`. */
+    async listCaptureEntries({ id }) {
+      const keys = Object.keys(await readStoredValues());
+      return [...(await listFilePaths()), ...keys].filter((name) =>
+        name.includes(id),
+      );
+    },
 
     /** Resolves with a Buffer. */
     async readFile(filePath) {
@@ -79,14 +99,30 @@ function createAppDriver(page) {
       return Buffer.from(bytes);
     },
 
+    writeFile: (filePath, buffer) =>
+      page.evaluate(
+        ([path, bytes]) =>
+          window.preview.adapters.files.writeBytes(path, bytes),
+        [filePath, new Uint8Array(buffer)],
+      ),
+
     /** Resolves with the newest Capture once it has `status`. */
     async waitForCapture(status = "ready") {
       await expect
-        .poll(async () => (await listCaptures())[0]?.status, {
-          timeout: PROCESSING_TIMEOUT_MS,
-        })
+        .poll(async () => (await listCaptures())[0]?.status, PROCESSING_POLL)
         .toBe(status);
       return (await listCaptures())[0];
+    },
+
+    /** Resolves with the Captures, newest first, once there are exactly `count` and all are ready. */
+    async waitForCaptures(count) {
+      await expect
+        .poll(
+          async () => (await listCaptures()).map(({ status }) => status),
+          PROCESSING_POLL,
+        )
+        .toEqual(Array(count).fill("ready"));
+      return listCaptures();
     },
   };
 }

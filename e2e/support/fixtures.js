@@ -1,8 +1,15 @@
-const { expect, test: baseTest } = require("@playwright/test");
+const { expect: baseExpect, test: baseTest } = require("@playwright/test");
 const { createAppDriver } = require("./createAppDriver");
 
 // blob: and data: URLs have an empty hostname.
 const isExternal = (url) => !["", "localhost"].includes(url.hostname);
+
+const expect = baseExpect.extend({
+  toBeNear: (received, expected, tolerance) => ({
+    pass: Math.abs(received - expected) <= tolerance,
+    message: () => `expected ${expected} ± ${tolerance}, received ${received}`,
+  }),
+});
 
 const test = baseTest.extend({
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],

@@ -9,7 +9,7 @@ async function decodeImage(buffer) {
     .toBuffer({ resolveWithObject: true });
   function getPixel(x, y) {
     const offset = (Math.round(y) * info.width + Math.round(x)) * 3;
-    return [...data.subarray(offset, offset + 3)];
+    return [data[offset], data[offset + 1], data[offset + 2]];
   }
   return { width: info.width, height: info.height, getPixel };
 }
@@ -24,6 +24,8 @@ async function probeVideo(buffer) {
     durationMs: (await videoTrack.computeDuration()) * 1000,
     videoCodec: videoTrack.codec,
     audioCodec: audioTrack?.codec ?? null,
+    audioDurationMs: audioTrack && (await audioTrack.computeDuration()) * 1000,
+    metadataTags: await input.getMetadataTags(),
   };
 }
 
@@ -48,4 +50,7 @@ async function readVideoFrame(page, videoPath, timeMs) {
   return Buffer.from(pngBytes);
 }
 
-module.exports = { decodeImage, probeVideo, readVideoFrame };
+const decodeVideoFrame = async (page, capture, timeMs) =>
+  decodeImage(await readVideoFrame(page, capture.filePath, timeMs));
+
+module.exports = { decodeImage, decodeVideoFrame, probeVideo, readVideoFrame };

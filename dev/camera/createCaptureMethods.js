@@ -1,5 +1,5 @@
 import { createContext, readImageData } from "../preview/pixels";
-import { sleep } from "../preview/sleep";
+import { waitForTimeout } from "../preview/waitForTimeout";
 import { openVideoEncoder } from "../preview/videoEncoder";
 
 // Small enough that a browser without a GPU composites a clip in practical time.
@@ -22,7 +22,7 @@ export function createCaptureMethods(files, getCamera) {
       await encoder.encodeFrame(readImageData(context).data, timeMs);
       timeMs += FRAME_INTERVAL_MS;
       const delayMs = recording.startedAtMs + timeMs - Date.now();
-      if (delayMs > 0) await sleep(delayMs);
+      if (delayMs > 0) await waitForTimeout(delayMs);
     } while (recording.startedAtMs + timeMs < recording.stoppedAtMs);
     return encoder.finalize();
   }

@@ -1,6 +1,6 @@
 import { optionsStore } from "../preview/options";
 import { callRemote, serveCalls } from "../preview/remoteCalls";
-import { sleep } from "../preview/sleep";
+import { waitForTimeout } from "../preview/waitForTimeout";
 
 const PAUSED_PROGRESS = 0.4;
 const POLL_INTERVAL_MS = 100;
@@ -41,7 +41,7 @@ export function createPreviewCompositor(files) {
         while (isPaused() && !signal.aborted) {
           // Progress is repeated so that the queue does not report a stall.
           onProgress(progress);
-          await sleep(POLL_INTERVAL_MS);
+          await waitForTimeout(POLL_INTERVAL_MS);
         }
         throwIfExportFailing();
         return signal.aborted;

@@ -2,7 +2,7 @@ import faceUrl from "../../assets/models/blazeface-short-range.tflite";
 import bodyUrl from "../../assets/models/movenet-lightning.tflite";
 import counterUrl from "../../assets/models/movenet-multipose.tflite";
 import { callRemote } from "../preview/remoteCalls";
-import { sleep } from "../preview/sleep";
+import { waitForTimeout } from "../preview/waitForTimeout";
 
 const MIN_INTERVAL_MS = 100;
 const MODEL_URLS = { body: bodyUrl, counter: counterUrl, face: faceUrl };
@@ -37,7 +37,7 @@ export function startInference({ readInput, onPoseFrame, onError }) {
     while (isRunning) {
       await Promise.all([
         processFrame().catch((error) => reportError("frame", error)),
-        sleep(MIN_INTERVAL_MS),
+        waitForTimeout(MIN_INTERVAL_MS),
       ]);
     }
   }

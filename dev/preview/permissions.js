@@ -1,6 +1,6 @@
 import { createFakePermissions } from "../adapters/fakeDevice";
 import { observeOptions, optionsStore, setOptions } from "./options";
-import { sleep } from "./sleep";
+import { waitForTimeout } from "./waitForTimeout";
 
 const PERMISSION_NAMES = ["camera", "microphone", "photoLibrary"];
 const BACKGROUND_DURATION_MS = 300;
@@ -27,7 +27,7 @@ export function createPreviewPermissions() {
     async openSettings() {
       await openSettings();
       setOptions({ background: true });
-      await sleep(BACKGROUND_DURATION_MS);
+      await waitForTimeout(BACKGROUND_DURATION_MS);
       for (const optionName of PERMISSION_NAMES.map(getOptionName)) {
         if (optionsStore.getState()[optionName] === "denied") {
           setOptions({ [optionName]: "granted" });

@@ -2,7 +2,7 @@ import { createFakeFiles } from "../adapters/fakeFiles";
 import { createFakeKeyValueStore } from "../adapters/fakeKeyValueStore";
 import { observeOptions, optionsStore, takePendingSettings } from "./options";
 import { loadPersistedMap } from "./persistedMap";
-import { sleep } from "./sleep";
+import { waitForTimeout } from "./waitForTimeout";
 
 const FREE_BYTES = 8 * 2 ** 30;
 const MIME_TYPES = { csv: "text/csv", jpg: "image/jpeg", mp4: "video/mp4" };
@@ -38,7 +38,8 @@ export async function createPreviewFiles() {
 
   // Only listings are delayed, so that settings load and captures do not.
   async function listDirectory(path) {
-    while (optionsStore.getState().slowStorage) await sleep(POLL_INTERVAL_MS);
+    while (optionsStore.getState().slowStorage)
+      await waitForTimeout(POLL_INTERVAL_MS);
     return files.listDirectory(path);
   }
 

@@ -1,6 +1,6 @@
 import Screen from "@/components/common/Screen";
 import StatusPanel from "@/components/common/StatusPanel";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { openCamera } from "@/utils/navigation";
 
 export default function NotFoundScreen() {
@@ -8,9 +8,9 @@ export default function NotFoundScreen() {
     <Screen>
       <StatusPanel
         icon="help-outline"
-        title={translate("errors.notFoundTitle")}
-        body={translate("errors.notFoundBody")}
-        actionTitle={translate("common.openCamera")}
+        title={translateMessage("errors.notFoundTitle")}
+        body={translateMessage("errors.notFoundBody")}
+        actionTitle={translateMessage("common.openCamera")}
         onAction={openCamera}
       />
     </Screen>

@@ -2,11 +2,11 @@ import { MISSING_VALUE } from "@/constants/overlay";
 import { formatReadingValues } from "@/overlay/formatOverlayText";
 import { findRange } from "@/utils/numbers";
 import { formatDuration, translateLockReason } from "./formatValues";
-import { translate } from "./translate";
+import { translateMessage } from "./translate";
 
 export function formatWordDetail(language) {
-  return translate("log.wordDetail", {
-    language: translate(`languages.${language}`),
+  return translateMessage("log.wordDetail", {
+    language: translateMessage(`languages.${language}`),
   });
 }
 
@@ -14,14 +14,14 @@ function describeReadings(readings) {
   if (readings.length === 1) {
     const texts = formatReadingValues(readings[0]);
     return {
-      title: translate("log.readingTitle", texts),
-      detail: translate("log.readingDetail", texts),
+      title: translateMessage("log.readingTitle", texts),
+      detail: translateMessage("log.readingDetail", texts),
     };
   }
   const emfRange = findRange(readings.map((reading) => reading.emfMicroTesla));
   return {
-    title: translate("log.readingCount", { count: readings.length }),
-    detail: translate("log.readingRunDetail", {
+    title: translateMessage("log.readingCount", { count: readings.length }),
+    detail: translateMessage("log.readingRunDetail", {
       emf: emfRange
         ? `${emfRange.minimum.toFixed(1)}–${emfRange.maximum.toFixed(1)} µT`
         : MISSING_VALUE,
@@ -43,8 +43,8 @@ export function describeLogRow(events) {
       };
     case "unlock":
       return {
-        title: translate("log.unlockTitle"),
-        detail: translate("log.unlockDetail", {
+        title: translateMessage("log.unlockTitle"),
+        detail: translateMessage("log.unlockDetail", {
           duration: formatDuration(event.t - event.startT),
         }),
       };
@@ -52,8 +52,8 @@ export function describeLogRow(events) {
       return { title: event.word, detail: formatWordDetail(event.language) };
     case "mark":
       return {
-        title: translate("log.markTitle"),
-        detail: translate("log.markDetail"),
+        title: translateMessage("log.markTitle"),
+        detail: translateMessage("log.markDetail"),
       };
     default:
       return describeReadings(events.map(({ reading }) => reading));

@@ -3,7 +3,7 @@ import {
   formatReadingValues,
 } from "@/overlay/formatOverlayText";
 import { formatLockReason } from "./formatValues";
-import { translate } from "./translate";
+import { translateMessage } from "./translate";
 
 /** Returns the measurements of an OverlayState as `{ name, label, text }` entries. */
 export function listOverlayValues({ pose, reading }) {
@@ -15,7 +15,7 @@ export function listOverlayValues({ pose, reading }) {
   };
   return Object.entries(texts).map(([name, text]) => ({
     name,
-    label: translate(`overlay.${name}`),
+    label: translateMessage(`overlay.${name}`),
     text,
   }));
 }
@@ -27,7 +27,7 @@ export function describeOverlay(overlayState) {
     ({ label, text }) => `${label} ${text}`,
   );
   return [
-    translate("camera.viewfinder"),
+    translateMessage("camera.viewfinder"),
     lockReason && formatLockReason(lockReason),
     word?.text,
     ...values,

@@ -1,4 +1,4 @@
-import { getLanguageTag, translate } from "./translate";
+import { getLanguageTag, translateMessage } from "./translate";
 
 const FORMAT_OPTIONS = {
   time: { hour: "numeric", minute: "2-digit" },
@@ -42,9 +42,9 @@ export function formatDay(date, now) {
     now.getDate() - 1,
   );
   if (date.toDateString() === now.toDateString())
-    return translate("common.today");
+    return translateMessage("common.today");
   if (date.toDateString() === yesterday.toDateString())
-    return translate("common.yesterday");
+    return translateMessage("common.yesterday");
   return formatDate(
     date,
     date.getFullYear() === now.getFullYear() ? "day" : "dayWithYear",

@@ -1,6 +1,10 @@
 import { formatLockCaption } from "@/overlay/formatOverlayText";
 import { toPercent } from "@/utils/numbers";
-import { getLanguageTag, getOverlayLabels, translate } from "./translate";
+import {
+  getLanguageTag,
+  getOverlayLabels,
+  translateMessage,
+} from "./translate";
 
 function padNumber(value) {
   return String(value).padStart(2, "0");
@@ -24,7 +28,7 @@ export function formatDuration(durationMs) {
     durationMs < 1000
       ? Math.floor(durationMs / 100) / 10
       : Math.floor(durationMs / 1000);
-  return translate("units.seconds", { value: seconds });
+  return translateMessage("units.seconds", { value: seconds });
 }
 
 export function formatPercent(fraction) {
@@ -32,7 +36,7 @@ export function formatPercent(fraction) {
 }
 
 export function formatAspect(aspect) {
-  return aspect === "full" ? translate("settings.fullAspect") : aspect;
+  return aspect === "full" ? translateMessage("settings.fullAspect") : aspect;
 }
 
 export function formatBytes(byteCount) {
@@ -41,15 +45,15 @@ export function formatBytes(byteCount) {
   const value = (byteCount / divisor).toLocaleString(getLanguageTag(), {
     maximumFractionDigits: 1,
   });
-  return translate(key, { value });
+  return translateMessage(key, { value });
 }
 
 /** Translates `key` with the placeholders of a LockReason: joints, threshold, group and form. */
 export function translateLockReason(key, lockReason) {
-  return translate(key, {
+  return translateMessage(key, {
     joints: lockReason.jointsAbove,
     threshold: toPercent(lockReason.threshold),
-    group: translate(`overlay.groups.${lockReason.strongestGroup}`),
+    group: translateMessage(`overlay.groups.${lockReason.strongestGroup}`),
     form: toPercent(lockReason.form),
   });
 }

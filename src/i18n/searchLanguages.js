@@ -1,5 +1,5 @@
 import { LANGUAGE_CODES, LANGUAGE_ENDONYMS } from "@/constants/languages";
-import { translate } from "./translate";
+import { translateMessage } from "./translate";
 
 function foldText(text) {
   return text
@@ -17,8 +17,8 @@ export function searchLanguages(query) {
     const key = `languages.${code}`;
     const names = [
       LANGUAGE_ENDONYMS[code],
-      translate(key),
-      translate(key, { locale: "en" }),
+      translateMessage(key),
+      translateMessage(key, { locale: "en" }),
     ];
     return (
       code === foldedQuery ||

@@ -21,7 +21,7 @@ export function configureLanguage(languageTags) {
   currentLanguageTag = languageTag;
 }
 
-export function translate(key, values) {
+export function translateMessage(key, values) {
   return i18n.t(key, values);
 }
 

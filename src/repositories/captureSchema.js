@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { ASPECTS, LOOKS, VERTICAL_RATIO } from "@/constants/captures";
 import { formatDateTime } from "@/i18n/formatDates";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { getCaptureIdTimeMs } from "@/utils/createCaptureId";
 import { parseJson } from "@/utils/parseJson";
 import { getCapturePaths, getMediaPath } from "./paths";
@@ -41,7 +41,7 @@ export function parseCapture(text, captureId) {
 export function buildCapture(fields) {
   const createdAt = new Date(getCaptureIdTimeMs(fields.id));
   return {
-    title: `${translate(`kinds.${fields.kind}`)} ${formatDateTime(createdAt)}`,
+    title: `${translateMessage(`kinds.${fields.kind}`)} ${formatDateTime(createdAt)}`,
     createdAt: createdAt.toISOString(),
     durationMs: null,
     filePath: getMediaPath(fields.id, fields.kind),

@@ -6,7 +6,11 @@ import {
 } from "@/i18n/formatValues";
 import { resolveLanguage } from "@/i18n/resolveLanguage";
 import { searchLanguages } from "@/i18n/searchLanguages";
-import { configureLanguage, isRightToLeft, translate } from "@/i18n/translate";
+import {
+  configureLanguage,
+  isRightToLeft,
+  translateMessage,
+} from "@/i18n/translate";
 
 afterEach(() => configureLanguage(["en"]));
 
@@ -35,7 +39,7 @@ test.each([
 test("Polish uses three plural forms", () => {
   configureLanguage(["pl"]);
   expect(
-    [1, 2, 5].map((count) => translate("log.readingCount", { count })),
+    [1, 2, 5].map((count) => translateMessage("log.readingCount", { count })),
   ).toEqual(["1 odczyt", "2 odczyty", "5 odczytów"]);
 });
 

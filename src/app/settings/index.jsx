@@ -6,12 +6,12 @@ import ReadingsSection from "@/components/settings/ReadingsSection";
 import StorageSection from "@/components/settings/StorageSection";
 import WordsSection from "@/components/settings/WordsSection";
 import { useSheet } from "@/hooks/useSheet";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 export default function SettingsScreen() {
   const { sheet, openSheet } = useSheet();
   return (
-    <ScrollScreen title={translate("settings.title")} sheet={sheet}>
+    <ScrollScreen title={translateMessage("settings.title")} sheet={sheet}>
       <DetectionSection />
       <WordsSection />
       <CaptureSection />

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet } from "react-native";
 import colors from "@/constants/colors";
 import { PANEL_MARGIN, PANEL_RADIUS } from "@/constants/overlay";
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { computePanelArea } from "@/overlay/geometry";
 
 // In the overlay's design units. The drawn panel's width varies slightly with the language.
@@ -30,7 +30,7 @@ export default function BaselineButton({ layout }) {
   return (
     <Pressable
       accessibilityRole="button"
-      aria-label={translate("camera.resetBaseline")}
+      aria-label={translateMessage("camera.resetBaseline")}
       onPress={resetBaseline}
       style={({ pressed }) => [
         styles.target,

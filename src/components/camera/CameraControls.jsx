@@ -9,7 +9,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useSetting } from "@/hooks/useSetting";
 import { formatPercent } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import CaptureButtons from "./CaptureButtons";
 import ProcessingNotice from "./ProcessingNotice";
@@ -20,7 +20,7 @@ export default function CameraControls({ onLayout }) {
   const [look, setLook] = useSetting("look");
   const lookOptions = LOOKS.map((value) => ({
     value,
-    label: translate(`looks.${value}`),
+    label: translateMessage(`looks.${value}`),
   }));
 
   return (
@@ -36,7 +36,7 @@ export default function CameraControls({ onLayout }) {
       <ProcessingNotice />
       <View style={[commonStyles.row, styles.thresholdRow]}>
         <AppText variant="label" isCompact aria-hidden>
-          {translate("settings.threshold")}
+          {translateMessage("settings.threshold")}
         </AppText>
         <ThresholdSlider style={commonStyles.fill} />
         <AppText variant="measurement" isCompact aria-hidden>

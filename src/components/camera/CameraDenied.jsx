@@ -4,7 +4,7 @@ import Screen from "@/components/common/Screen";
 import StatusPanel from "@/components/common/StatusPanel";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 export default function CameraDenied() {
   const { permissions, library } = useServices();
@@ -16,15 +16,15 @@ export default function CameraDenied() {
     <Screen>
       <StatusPanel
         icon="videocam-off-outline"
-        title={translate("camera.deniedTitle")}
-        body={translate("camera.deniedBody")}
-        actionTitle={translate("common.openSettings")}
+        title={translateMessage("camera.deniedTitle")}
+        body={translateMessage("camera.deniedBody")}
+        actionTitle={translateMessage("common.openSettings")}
         onAction={permissions.openSettings}
       >
         {hasCaptures && (
           <AppButton
             variant="secondary"
-            title={translate("capture.openGallery")}
+            title={translateMessage("capture.openGallery")}
             onPress={() => router.navigate("/gallery")}
           />
         )}

@@ -6,7 +6,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 function Notice({ icon, message, actionTitle, onAction }) {
@@ -46,16 +46,16 @@ export default function CameraNotices() {
       {detectionError && (
         <Notice
           icon="warning-outline"
-          message={translate(`camera.${detectionError}Error`)}
-          actionTitle={translate("common.retry")}
+          message={translateMessage(`camera.${detectionError}Error`)}
+          actionTitle={translateMessage("common.retry")}
           onAction={isIdle ? camera.restartCamera : undefined}
         />
       )}
       {isDark && (
         <Notice
           icon="moon-outline"
-          message={translate("camera.tooDark")}
-          actionTitle={translate("camera.turnOnTorch")}
+          message={translateMessage("camera.tooDark")}
+          actionTitle={translateMessage("camera.turnOnTorch")}
           onAction={canTurnOnTorch ? camera.toggleTorch : undefined}
         />
       )}

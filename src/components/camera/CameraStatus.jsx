@@ -10,7 +10,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import CameraNotices from "./CameraNotices";
 
@@ -26,7 +26,7 @@ export default function CameraStatus() {
     return (
       <View style={[commonStyles.centered, styles.starting]}>
         <ActivityIndicator color={colors.primaryOnDark} />
-        <AppText>{translate("camera.starting")}</AppText>
+        <AppText>{translateMessage("camera.starting")}</AppText>
       </View>
     );
   }
@@ -34,9 +34,9 @@ export default function CameraStatus() {
   return (
     <StatusPanel
       icon={height >= MIN_HEIGHT_FOR_ICON ? "videocam-off-outline" : undefined}
-      title={translate(`${keyPrefix}Title`)}
-      body={translate(`${keyPrefix}Body`)}
-      actionTitle={translate("common.retry")}
+      title={translateMessage(`${keyPrefix}Title`)}
+      body={translateMessage(`${keyPrefix}Body`)}
+      actionTitle={translateMessage("common.retry")}
       onAction={camera.restartCamera}
     />
   );

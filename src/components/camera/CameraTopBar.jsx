@@ -9,7 +9,7 @@ import { useServices } from "@/hooks/useServices";
 import { useSetting } from "@/hooks/useSetting";
 import { useStore } from "@/hooks/useStore";
 import { formatAspect } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import { TOP_BAR_HEIGHT } from "@/utils/viewfinderLayout";
 import RecordingTimer from "./RecordingTimer";
@@ -26,7 +26,7 @@ function ToggleButton({ isOn, ...props }) {
 }
 
 function SoundIndicator({ hasAudio }) {
-  const label = translate(
+  const label = translateMessage(
     hasAudio ? "camera.withSound" : "camera.withoutSound",
   );
   return (
@@ -64,21 +64,23 @@ export default function CameraTopBar() {
       {hasTorch && (
         <ToggleButton
           icon="flashlight-outline"
-          label={translate("camera.torch")}
+          label={translateMessage("camera.torch")}
           isOn={isTorchOn}
           onPress={camera.toggleTorch}
         />
       )}
       <ToggleButton
         icon="chatbubble-ellipses-outline"
-        label={translate("settings.words")}
+        label={translateMessage("settings.words")}
         isOn={areWordsEnabled}
         onPress={toggleWords}
       />
       {!isRecording && (
         <IconButton
           text={formatAspect(aspect)}
-          label={translate("camera.aspect", { aspect: formatAspect(aspect) })}
+          label={translateMessage("camera.aspect", {
+            aspect: formatAspect(aspect),
+          })}
           disabled={phase !== "idle"}
           onPress={() =>
             setAspect(ASPECTS[(ASPECTS.indexOf(aspect) + 1) % ASPECTS.length])
@@ -93,7 +95,7 @@ export default function CameraTopBar() {
       ) : (
         <IconButton
           icon="settings-outline"
-          label={translate("settings.title")}
+          label={translateMessage("settings.title")}
           onPress={() => router.navigate("/settings")}
           style={styles.button}
         />

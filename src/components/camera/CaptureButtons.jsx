@@ -4,7 +4,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import GalleryButton from "./GalleryButton";
 import RecordButton from "./RecordButton";
 import ZoomButton from "./ZoomButton";
@@ -26,7 +26,7 @@ export default function CaptureButtons() {
       <IconButton
         icon="camera"
         color={colors.background}
-        label={translate("camera.takePhoto")}
+        label={translateMessage("camera.takePhoto")}
         disabled={!isReady}
         onPress={photos.takePhoto}
         style={[styles.button, styles.shutter]}
@@ -45,7 +45,7 @@ export default function CaptureButtons() {
         {isRecording && (
           <IconButton
             icon="flag-outline"
-            label={translate("camera.mark")}
+            label={translateMessage("camera.mark")}
             onPress={recording.addMark}
             style={styles.button}
           />
@@ -53,7 +53,7 @@ export default function CaptureButtons() {
         {!isRecording && canFlip && (
           <IconButton
             icon="camera-reverse-outline"
-            label={translate("camera.flip")}
+            label={translateMessage("camera.flip")}
             disabled={isStarting || phase !== "idle"}
             onPress={camera.flipCamera}
             style={styles.button}

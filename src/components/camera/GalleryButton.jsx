@@ -8,7 +8,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 function LatestCapture({ capture }) {
@@ -29,7 +29,7 @@ export default function GalleryButton({ disabled }) {
   );
   return (
     <AppPressable
-      aria-label={translate("gallery.title")}
+      aria-label={translateMessage("gallery.title")}
       disabled={disabled}
       onPress={() => router.navigate("/gallery")}
       style={[commonStyles.centered, styles.button, capture && styles.outlined]}

@@ -4,7 +4,7 @@ import ProcessingRing from "@/components/common/ProcessingRing";
 import sizes from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 // Captures are listed newest first, and the queue works on the oldest.
@@ -21,7 +21,7 @@ export default function ProcessingNotice() {
     <View style={[commonStyles.badge, styles.notice]}>
       <ProcessingRing captureId={capture.id} size={18} />
       <AppText variant="label" isCompact aria-hidden>
-        {translate("common.processing")}
+        {translateMessage("common.processing")}
       </AppText>
     </View>
   );

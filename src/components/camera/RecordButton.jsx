@@ -6,7 +6,7 @@ import Animated, {
 import AppPressable from "@/components/common/AppPressable";
 import colors from "@/constants/colors";
 import sizes, { ANIMATION_DURATION_MS } from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 const CORE_SIZE = 62;
@@ -20,7 +20,7 @@ export default function RecordButton({ isRecording, disabled, onPress }) {
 
   return (
     <AppPressable
-      aria-label={translate(
+      aria-label={translateMessage(
         isRecording ? "camera.stopRecording" : "camera.startRecording",
       )}
       disabled={disabled}

@@ -6,7 +6,7 @@ import sizes from "@/constants/sizes";
 import { usePolledValue } from "@/hooks/usePolledValue";
 import { useServices } from "@/hooks/useServices";
 import { formatClock } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 const TIMER_INTERVAL_MS = 200;
@@ -29,7 +29,7 @@ export default function RecordingTimer({ startT }) {
       <View
         accessible
         accessibilityRole="timer"
-        aria-label={translate("camera.recordingTime", { time })}
+        aria-label={translateMessage("camera.recordingTime", { time })}
         style={[commonStyles.row, styles.timer]}
       >
         <View style={styles.dot} />

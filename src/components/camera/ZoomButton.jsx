@@ -1,7 +1,7 @@
 import IconButton from "@/components/common/IconButton";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 const ZOOM_STOPS = [1, 2, 4];
 
@@ -19,7 +19,7 @@ export default function ZoomButton({ style }) {
   return (
     <IconButton
       text={text}
-      label={translate("camera.zoom", { zoom: text })}
+      label={translateMessage("camera.zoom", { zoom: text })}
       onPress={() => camera.setZoom(getNextZoom(zoom, capabilities))}
       style={style}
     />

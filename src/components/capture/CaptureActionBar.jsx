@@ -10,7 +10,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 export default function CaptureActionBar({ capture, hasFile, onOpenSheet }) {
@@ -43,7 +43,7 @@ export default function CaptureActionBar({ capture, hasFile, onOpenSheet }) {
     >
       <AppButton
         icon="share-outline"
-        title={translate("capture.share")}
+        title={translateMessage("capture.share")}
         disabled={!hasFile}
         isBusy={isSharing}
         onPress={() => sharing.shareCapture(capture)}
@@ -52,7 +52,7 @@ export default function CaptureActionBar({ capture, hasFile, onOpenSheet }) {
       <IconButton
         icon={savedToLibrary ? "checkmark-circle" : "download-outline"}
         color={savedToLibrary ? colors.lock : colors.text}
-        label={translate(
+        label={translateMessage(
           savedToLibrary ? "capture.savedToPhotos" : "capture.saveToPhotos",
         )}
         disabled={!hasFile || isSaving}
@@ -61,14 +61,14 @@ export default function CaptureActionBar({ capture, hasFile, onOpenSheet }) {
       />
       <IconButton
         icon="create-outline"
-        label={translate("capture.rename")}
+        label={translateMessage("capture.rename")}
         onPress={() => onOpenSheet(RenameSheet, { capture })}
         style={styles.iconButton}
       />
       <IconButton
         icon="trash-outline"
         color={colors.destructiveText}
-        label={translate("common.delete")}
+        label={translateMessage("common.delete")}
         onPress={confirmDeletion}
         style={styles.iconButton}
       />

@@ -5,7 +5,7 @@ import ReexportSheet from "@/components/modals/ReexportSheet";
 import { useServices } from "@/hooks/useServices";
 import { formatDay, formatTimeOfDay } from "@/i18n/formatDates";
 import { formatClock } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 const NO_BREAK_SPACE = "\u00a0";
 
@@ -23,7 +23,7 @@ export default function CaptureHeader({
     `${formatDay(createdAt, new Date(system.getTimeMs()))} ${formatTimeOfDay(createdAt)}`,
     capture.durationMs !== null && formatClock(capture.durationMs),
     lockCount !== undefined &&
-      translate("capture.lockCount", { count: lockCount }).replace(
+      translateMessage("capture.lockCount", { count: lockCount }).replace(
         " ",
         NO_BREAK_SPACE,
       ),
@@ -44,7 +44,7 @@ export default function CaptureHeader({
         hasActions && (
           <IconButton
             icon="ellipsis-horizontal"
-            label={translate("capture.more")}
+            label={translateMessage("capture.more")}
             onPress={openMoreActions}
           />
         )

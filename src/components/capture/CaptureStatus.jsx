@@ -5,7 +5,7 @@ import StatusPanel from "@/components/common/StatusPanel";
 import colors from "@/constants/colors";
 import { useServices } from "@/hooks/useServices";
 import { formatCaptureStatus } from "@/i18n/describeCapture";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 /** The body of Capture detail in every `state` of `useCapture` except "ready". */
 export default function CaptureStatus({ capture, state }) {
@@ -16,7 +16,7 @@ export default function CaptureStatus({ capture, state }) {
         <StatusPanel
           graphic={<ProcessingRing captureId={capture.id} size={56} />}
           title={formatCaptureStatus(capture)}
-          body={translate("capture.processingBody")}
+          body={translateMessage("capture.processingBody")}
         />
       );
     case "failed":
@@ -25,8 +25,8 @@ export default function CaptureStatus({ capture, state }) {
           icon="alert-circle-outline"
           iconColor={colors.destructiveText}
           title={formatCaptureStatus(capture)}
-          body={translate(`capture.failures.${capture.failure}`)}
-          actionTitle={translate("common.retry")}
+          body={translateMessage(`capture.failures.${capture.failure}`)}
+          actionTitle={translateMessage("common.retry")}
           onAction={() => processing.enqueueCapture(capture.id)}
         />
       );
@@ -34,17 +34,17 @@ export default function CaptureStatus({ capture, state }) {
       return (
         <StatusPanel
           icon="document-outline"
-          title={translate("capture.fileMissingTitle")}
-          body={translate("capture.fileMissingBody")}
+          title={translateMessage("capture.fileMissingTitle")}
+          body={translateMessage("capture.fileMissingBody")}
         />
       );
     case "notFound":
       return (
         <StatusPanel
           icon="search-outline"
-          title={translate("capture.notFoundTitle")}
-          body={translate("capture.notFoundBody")}
-          actionTitle={translate("capture.openGallery")}
+          title={translateMessage("capture.notFoundTitle")}
+          body={translateMessage("capture.notFoundBody")}
+          actionTitle={translateMessage("capture.openGallery")}
           onAction={() => router.dismissTo("/gallery")}
         />
       );

@@ -2,14 +2,14 @@ import { StyleSheet } from "react-native";
 import IconButton from "@/components/common/IconButton";
 import colors from "@/constants/colors";
 import { formatClock } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 export default function InspectButton({ lockId, startT, onInspect }) {
   return (
     <IconButton
       icon="information-circle-outline"
       color={colors.textSecondary}
-      label={`${translate("inspector.lockTitle")}, ${formatClock(startT)}`}
+      label={`${translateMessage("inspector.lockTitle")}, ${formatClock(startT)}`}
       onPress={() => onInspect({ lockId, startT })}
       style={styles.button}
     />

@@ -13,7 +13,7 @@ import {
   formatPercent,
   translateLockReason,
 } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { loadVideoThumbnail } from "@/services/library/videoFrames";
 import { getLockMidpoint } from "@/sessionLog/summarizeEvents";
 import commonStyles from "@/styles/common.styles";
@@ -38,16 +38,16 @@ export default function LockRow({
     getLockMidpoint(lock),
   );
   const time = formatClock(startT);
-  const duration = translate("capture.lockDuration", {
+  const duration = translateMessage("capture.lockDuration", {
     duration: formatDuration(endT - startT),
   });
   const reason = translateLockReason("capture.reasonChip", lock.reason);
   const form = formatPercent(lock.peakForm);
   const label = [
-    translate("capture.lockAt", { time }),
+    translateMessage("capture.lockAt", { time }),
     duration,
     reason,
-    translate("gallery.peakForm", { form }),
+    translateMessage("gallery.peakForm", { form }),
   ].join(", ");
 
   return (

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import AppText from "@/components/common/AppText";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import PendingData from "./PendingData";
 
@@ -19,7 +19,7 @@ export default function LogFooter({ log, filter }) {
       {isPending && <PendingData status={log.hasError ? "error" : "loading"} />}
       {!isPending && log.rows.length === 0 && (
         <AppText style={commonStyles.emptyText}>
-          {translate(`log.empty.${filter}`)}
+          {translateMessage(`log.empty.${filter}`)}
         </AppText>
       )}
     </View>

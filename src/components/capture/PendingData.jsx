@@ -1,6 +1,6 @@
 import AppText from "@/components/common/AppText";
 import LoadingIndicator from "@/components/common/LoadingIndicator";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 /** Stands in for capture data whose `status` is "loading" or "error". */
@@ -8,7 +8,7 @@ export default function PendingData({ status }) {
   if (status === "loading") return <LoadingIndicator />;
   return (
     <AppText style={commonStyles.emptyText}>
-      {translate("capture.readError")}
+      {translateMessage("capture.readError")}
     </AppText>
   );
 }

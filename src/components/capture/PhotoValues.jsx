@@ -8,14 +8,14 @@ import sizes from "@/constants/sizes";
 import { formatWordDetail } from "@/i18n/describeLogRow";
 import { listOverlayValues } from "@/i18n/describeOverlay";
 import { translateLockReason } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 const VALUE_COLORS = { form: colors.lock, emf: colors.emf };
 
 export default function PhotoValues({ overlayState, onInspect }) {
   const { pose, lockReason, word } = overlayState;
   return (
-    <Section title={translate("capture.photoValues")}>
+    <Section title={translateMessage("capture.photoValues")}>
       <View style={styles.grid}>
         {listOverlayValues(overlayState).map(({ name, label, text }) => (
           <View key={name} accessible style={styles.cell}>
@@ -36,13 +36,13 @@ export default function PhotoValues({ overlayState, onInspect }) {
         <IconRow
           icon="body"
           iconColor={lockReason ? colors.lock : colors.skeleton}
-          title={translate(
+          title={translateMessage(
             lockReason ? "inspector.lockTitle" : "inspector.figureTitle",
           )}
           hint={
             lockReason
               ? translateLockReason("log.lockDetail", lockReason)
-              : translate("capture.noLock")
+              : translateMessage("capture.noLock")
           }
           onPress={onInspect}
         >

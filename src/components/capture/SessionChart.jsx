@@ -7,7 +7,7 @@ import sizes from "@/constants/sizes";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useStore } from "@/hooks/useStore";
 import { formatClock } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { createScrubGesture } from "@/utils/createScrubGesture";
 import { clampNumber } from "@/utils/numbers";
 import ChartPlot from "./ChartPlot";
@@ -54,7 +54,7 @@ export default function SessionChart({
 
   return (
     <AdjustableView
-      label={translate("capture.chart")}
+      label={translateMessage("capture.chart")}
       range={{
         min: 0,
         max: durationMs,

@@ -3,13 +3,13 @@ import IconRow from "@/components/common/IconRow";
 import Section from "@/components/common/Section";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import LockRow from "./LockRow";
 
 export default function StrongestLocks({ locks, ...rowProps }) {
   return (
     <View style={styles.container}>
-      <Section title={translate("capture.strongestLocks")}>
+      <Section title={translateMessage("capture.strongestLocks")}>
         {locks.map((lock) => (
           <LockRow key={lock.lockId} lock={lock} {...rowProps} />
         ))}
@@ -17,8 +17,8 @@ export default function StrongestLocks({ locks, ...rowProps }) {
           <IconRow
             icon="body-outline"
             iconColor={colors.textSecondary}
-            title={translate("capture.noLocksTitle")}
-            hint={translate("capture.noLocksBody")}
+            title={translateMessage("capture.noLocksTitle")}
+            hint={translateMessage("capture.noLocksBody")}
           />
         )}
       </Section>

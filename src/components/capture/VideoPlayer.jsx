@@ -8,7 +8,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useStore } from "@/hooks/useStore";
 import { formatClock } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import MediaBackdrop from "./MediaBackdrop";
 import PendingData from "./PendingData";
@@ -39,7 +39,7 @@ export default function VideoPlayer({ capture, player, positionStore }) {
       <View style={[commonStyles.row, styles.controls]}>
         <IconButton
           icon={isPlaying ? "pause" : "play"}
-          label={translate(isPlaying ? "capture.pause" : "capture.play")}
+          label={translateMessage(isPlaying ? "capture.pause" : "capture.play")}
           onPress={() => (isPlaying ? player.pause() : player.play())}
           style={styles.button}
         />
@@ -52,7 +52,7 @@ export default function VideoPlayer({ capture, player, positionStore }) {
         <View style={commonStyles.fill} />
         <IconButton
           icon="expand-outline"
-          label={translate("capture.fullScreen")}
+          label={translateMessage("capture.fullScreen")}
           onPress={() => viewRef.current.enterFullscreen()}
           style={styles.button}
         />

@@ -1,6 +1,6 @@
 import { hideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import Screen from "./Screen";
 import StatusPanel from "./StatusPanel";
 
@@ -14,9 +14,9 @@ export default function ErrorScreen({ retry }) {
     <Screen>
       <StatusPanel
         icon="warning-outline"
-        title={translate("errors.unexpectedTitle")}
-        body={translate("errors.unexpectedBody")}
-        actionTitle={translate("common.openCamera")}
+        title={translateMessage("errors.unexpectedTitle")}
+        body={translateMessage("errors.unexpectedBody")}
+        actionTitle={translateMessage("common.openCamera")}
         onAction={retry}
       />
     </Screen>

@@ -1,12 +1,12 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 export default function LoadingIndicator() {
   return (
     <ActivityIndicator
-      accessibilityLabel={translate("common.loading")}
+      accessibilityLabel={translateMessage("common.loading")}
       color={colors.primaryOnDark}
       style={styles.indicator}
     />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { LOOKS } from "@/constants/captures";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import AppPressable from "./AppPressable";
 import AppText from "./AppText";
@@ -19,7 +19,7 @@ export default function LookTiles({ value, onChange, style }) {
   return (
     <View
       accessibilityRole="radiogroup"
-      aria-label={translate("camera.look")}
+      aria-label={translateMessage("camera.look")}
       style={[styles.group, style]}
     >
       {LOOKS.map((look) => (
@@ -48,7 +48,7 @@ export default function LookTiles({ value, onChange, style }) {
             color={look === value ? colors.text : colors.textSecondary}
             style={commonStyles.centeredText}
           >
-            {translate(`looks.${look}`)}
+            {translateMessage(`looks.${look}`)}
           </AppText>
         </AppPressable>
       ))}

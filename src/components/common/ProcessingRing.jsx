@@ -3,7 +3,7 @@ import Svg, { Circle } from "react-native-svg";
 import colors from "@/constants/colors";
 import { useServices } from "@/hooks/useServices";
 import { useStore } from "@/hooks/useStore";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 const RING = { cx: 20, cy: 20, r: 17, strokeWidth: 4, fill: "none" };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
@@ -18,7 +18,7 @@ export default function ProcessingRing({ captureId, size }) {
     <View
       accessible
       accessibilityRole="progressbar"
-      aria-label={translate("common.processing")}
+      aria-label={translateMessage("common.processing")}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

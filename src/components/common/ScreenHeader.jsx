@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import sizes from "@/constants/sizes";
 import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import { navigateBack } from "@/utils/navigation";
 import AppText from "./AppText";
@@ -18,7 +18,7 @@ export default function ScreenHeader({ title, subtitle, leading, trailing }) {
       {leading ?? (
         <IconButton
           icon="chevron-back"
-          label={translate("common.back")}
+          label={translateMessage("common.back")}
           onPress={navigateBack}
         />
       )}

@@ -11,7 +11,7 @@ import sizes from "@/constants/sizes";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSetting } from "@/hooks/useSetting";
 import { formatPercent } from "@/i18n/formatValues";
-import { isRightToLeft, translate } from "@/i18n/translate";
+import { isRightToLeft, translateMessage } from "@/i18n/translate";
 import { createScrubGesture } from "@/utils/createScrubGesture";
 import { clampNumber, toPercent } from "@/utils/numbers";
 import AdjustableView from "./AdjustableView";
@@ -57,7 +57,7 @@ export default function ThresholdSlider({ style }) {
 
   return (
     <AdjustableView
-      label={translate("settings.threshold")}
+      label={translateMessage("settings.threshold")}
       range={{ min: MIN_PERCENT, max: MAX_PERCENT, step: ACCESSIBILITY_STEP }}
       value={toPercent(threshold)}
       valueText={formatPercent(threshold)}

@@ -6,7 +6,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useEntranceProgress } from "@/hooks/useEntranceProgress";
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import { openCapture } from "@/utils/navigation";
 import AppPressable from "./AppPressable";
@@ -18,12 +18,12 @@ const SLIDE_DISTANCE = 12;
 function getToastAction({ capture, linksToSettings }, permissions) {
   if (capture)
     return {
-      title: translate("toasts.view"),
+      title: translateMessage("toasts.view"),
       onPress: () => openCapture(capture.id),
     };
   if (linksToSettings)
     return {
-      title: translate("common.openSettings"),
+      title: translateMessage("common.openSettings"),
       onPress: permissions.openSettings,
     };
   return null;
@@ -31,7 +31,7 @@ function getToastAction({ capture, linksToSettings }, permissions) {
 
 export default function Toast({ toast }) {
   const { permissions, toasts } = useServices();
-  const message = translate(toast.messageKey);
+  const message = translateMessage(toast.messageKey);
   const action = getToastAction(toast, permissions);
   const progress = useEntranceProgress();
   const entranceStyle = useAnimatedStyle(() => ({

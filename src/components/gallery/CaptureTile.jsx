@@ -7,7 +7,7 @@ import sizes from "@/constants/sizes";
 import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import { useServices } from "@/hooks/useServices";
 import { describeCapture } from "@/i18n/describeCapture";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import galleryStyles from "@/styles/gallery.styles";
 import { openCapture } from "@/utils/navigation";
@@ -53,7 +53,7 @@ export default function CaptureTile({
       </AppPressable>
       {capture.status === "failed" && !isSelecting && (
         <AppPressable
-          aria-label={`${translate("common.retry")}, ${capture.title}`}
+          aria-label={`${translateMessage("common.retry")}, ${capture.title}`}
           onPress={() => processing.enqueueCapture(capture.id)}
           style={[commonStyles.centered, styles.retryTarget]}
         >
@@ -68,7 +68,7 @@ export default function CaptureTile({
                 numberOfLines={1}
                 color={colors.background}
               >
-                {translate("common.retry")}
+                {translateMessage("common.retry")}
               </AppText>
             )}
           </View>

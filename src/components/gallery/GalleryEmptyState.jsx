@@ -1,5 +1,5 @@
 import StatusPanel from "@/components/common/StatusPanel";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { openCamera } from "@/utils/navigation";
 import GalleryPlaceholder from "./GalleryPlaceholder";
 
@@ -9,9 +9,9 @@ export default function GalleryEmptyState({ gallery, filter, onShowAll }) {
     return (
       <StatusPanel
         icon="warning-outline"
-        title={translate("gallery.loadErrorTitle")}
-        body={translate("gallery.loadErrorBody")}
-        actionTitle={translate("common.retry")}
+        title={translateMessage("gallery.loadErrorTitle")}
+        body={translateMessage("gallery.loadErrorBody")}
+        actionTitle={translateMessage("common.retry")}
         onAction={gallery.retryLoading}
       />
     );
@@ -20,10 +20,10 @@ export default function GalleryEmptyState({ gallery, filter, onShowAll }) {
     return (
       <StatusPanel
         icon={filter === "video" ? "videocam-outline" : "camera-outline"}
-        title={translate(
+        title={translateMessage(
           filter === "video" ? "gallery.noVideos" : "gallery.noPhotos",
         )}
-        actionTitle={translate("gallery.showAll")}
+        actionTitle={translateMessage("gallery.showAll")}
         onAction={onShowAll}
       />
     );
@@ -31,9 +31,9 @@ export default function GalleryEmptyState({ gallery, filter, onShowAll }) {
   return (
     <StatusPanel
       icon="images-outline"
-      title={translate("gallery.emptyTitle")}
-      body={translate("gallery.emptyBody")}
-      actionTitle={translate("common.openCamera")}
+      title={translateMessage("gallery.emptyTitle")}
+      body={translateMessage("gallery.emptyBody")}
+      actionTitle={translateMessage("common.openCamera")}
       onAction={openCamera}
     />
   );

@@ -4,7 +4,7 @@ import ScreenHeader from "@/components/common/ScreenHeader";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 export default function GalleryHeader({
   selectedIds,
@@ -17,11 +17,13 @@ export default function GalleryHeader({
   if (selectedIds) {
     return (
       <ScreenHeader
-        title={translate("gallery.selected", { count: selectedIds.length })}
+        title={translateMessage("gallery.selected", {
+          count: selectedIds.length,
+        })}
         leading={
           <IconButton
             icon="close"
-            label={translate("gallery.cancelSelection")}
+            label={translateMessage("gallery.cancelSelection")}
             onPress={onEndSelection}
           />
         }
@@ -29,7 +31,7 @@ export default function GalleryHeader({
           <IconButton
             icon="trash-outline"
             color={colors.destructiveText}
-            label={translate("gallery.deleteSelection")}
+            label={translateMessage("gallery.deleteSelection")}
             disabled={selectedIds.length === 0}
             onPress={onDelete}
           />
@@ -37,10 +39,10 @@ export default function GalleryHeader({
       />
     );
   }
-  const selectTitle = translate("gallery.select");
+  const selectTitle = translateMessage("gallery.select");
   return (
     <ScreenHeader
-      title={translate("gallery.title")}
+      title={translateMessage("gallery.title")}
       trailing={
         canSelect && (
           <IconButton

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import galleryStyles from "@/styles/gallery.styles";
 import { GALLERY_COLUMN_COUNT } from "@/utils/buildGalleryRows";
 import { listIntegers } from "@/utils/numbers";
@@ -13,7 +13,7 @@ export default function GalleryPlaceholder() {
     <View
       accessible
       accessibilityRole="progressbar"
-      aria-label={translate("common.loading")}
+      aria-label={translateMessage("common.loading")}
       style={styles.placeholder}
     >
       <View style={styles.heading} />

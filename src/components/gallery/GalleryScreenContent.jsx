@@ -8,7 +8,7 @@ import { useBackInterception } from "@/hooks/useBackInterception";
 import { useGalleryCaptures } from "@/hooks/useGalleryCaptures";
 import { useSelection } from "@/hooks/useSelection";
 import { useSheet } from "@/hooks/useSheet";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import GalleryEmptyState from "./GalleryEmptyState";
 import GalleryGrid from "./GalleryGrid";
 import GalleryHeader from "./GalleryHeader";
@@ -27,7 +27,7 @@ export default function GalleryScreenContent() {
   const { sheet, openSheet } = useSheet();
   useBackInterception(selectedIds && !sheet ? endSelection : null);
   const filterOptions = Object.entries(FILTER_LABEL_KEYS).map(
-    ([value, key]) => ({ value, label: translate(key) }),
+    ([value, key]) => ({ value, label: translateMessage(key) }),
   );
 
   // A selection must not outlive the filter that showed it, or Delete would include hidden captures.

@@ -18,7 +18,7 @@ import colors from "@/constants/colors";
 import sizes, { ANIMATION_DURATION_MS } from "@/constants/sizes";
 import { useBackInterception } from "@/hooks/useBackInterception";
 import { useEntranceProgress } from "@/hooks/useEntranceProgress";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 const SLIDE_DISTANCE = 160;
@@ -57,7 +57,7 @@ export default function BottomSheet({ title, children, footer, onClose }) {
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           accessibilityRole="button"
-          aria-label={translate("common.close")}
+          aria-label={translateMessage("common.close")}
           onPress={onClose}
           style={styles.backdrop}
         />

@@ -1,6 +1,6 @@
 import AppButton from "@/components/common/AppButton";
 import AppText from "@/components/common/AppText";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import BottomSheet from "./BottomSheet";
 
 export default function ConfirmSheet({
@@ -24,7 +24,7 @@ export default function ConfirmSheet({
       />
       <AppButton
         variant="secondary"
-        title={translate("common.cancel")}
+        title={translateMessage("common.cancel")}
         onPress={onClose}
       />
     </>

@@ -1,5 +1,5 @@
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import ConfirmSheet from "./ConfirmSheet";
 
 /** `onConfirmed` runs as the deletion starts; a failure is reported in a toast. */
@@ -15,9 +15,11 @@ export default function DeleteSheet({ captureIds, onConfirmed, onClose }) {
 
   return (
     <ConfirmSheet
-      title={translate(`${keyPrefix}Title`, { count: captureIds.length })}
-      body={translate(`${keyPrefix}Body`)}
-      confirmTitle={translate("common.delete")}
+      title={translateMessage(`${keyPrefix}Title`, {
+        count: captureIds.length,
+      })}
+      body={translateMessage(`${keyPrefix}Body`)}
+      confirmTitle={translateMessage("common.delete")}
       onConfirm={handleConfirm}
       onClose={onClose}
     />

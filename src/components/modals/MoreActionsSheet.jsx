@@ -1,6 +1,6 @@
 import IconRow from "@/components/common/IconRow";
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import BottomSheet from "./BottomSheet";
 
@@ -14,11 +14,11 @@ export default function MoreActionsSheet({ capture, onExportAgain, onClose }) {
   }
 
   return (
-    <BottomSheet title={translate("capture.more")} onClose={onClose}>
+    <BottomSheet title={translateMessage("capture.more")} onClose={onClose}>
       <IconRow
         icon={hasOriginal ? "color-wand-outline" : "ban-outline"}
-        title={translate("reexport.title")}
-        hint={translate(
+        title={translateMessage("reexport.title")}
+        hint={translateMessage(
           hasOriginal ? "reexport.hint" : "capture.needsOriginal",
         )}
         onPress={hasOriginal ? onExportAgain : undefined}
@@ -27,8 +27,8 @@ export default function MoreActionsSheet({ capture, onExportAgain, onClose }) {
       {capture.kind === "video" && (
         <IconRow
           icon="document-text-outline"
-          title={translate("capture.shareLog")}
-          hint={translate("capture.shareLogHint")}
+          title={translateMessage("capture.shareLog")}
+          hint={translateMessage("capture.shareLogHint")}
           onPress={shareLog}
           style={commonStyles.flushRow}
         />

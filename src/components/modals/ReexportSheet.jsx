@@ -4,7 +4,7 @@ import AppText from "@/components/common/AppText";
 import LookTiles from "@/components/common/LookTiles";
 import SwitchRow from "@/components/common/SwitchRow";
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import BottomSheet from "./BottomSheet";
 
@@ -39,16 +39,16 @@ export default function ReexportSheet({ capture, onClose }) {
 
   return (
     <BottomSheet
-      title={translate("reexport.title")}
+      title={translateMessage("reexport.title")}
       footer={
         <AppButton
-          title={translate("reexport.export")}
+          title={translateMessage("reexport.export")}
           onPress={exportCapture}
         />
       }
       onClose={onClose}
     >
-      <AppText>{translate("reexport.body")}</AppText>
+      <AppText>{translateMessage("reexport.body")}</AppText>
       <LookTiles
         value={options.look ?? capture.look}
         style={commonStyles.flushRow}
@@ -58,7 +58,7 @@ export default function ReexportSheet({ capture, onClose }) {
         <SwitchRow
           key={name}
           icon={icon}
-          title={translate(titleKey)}
+          title={translateMessage(titleKey)}
           value={options.hasOverlay && options[name]}
           disabled={name !== "hasOverlay" && !options.hasOverlay}
           onChange={(value) => setOptions({ ...options, [name]: value })}

@@ -7,7 +7,7 @@ import { MAX_TITLE_LENGTH } from "@/constants/captures";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import { countTitleLength, validateTitle } from "@/utils/titles";
 import BottomSheet from "./BottomSheet";
@@ -38,12 +38,12 @@ export default function RenameSheet({ capture, onClose }) {
     <View style={commonStyles.row}>
       <AppButton
         variant="secondary"
-        title={translate("common.cancel")}
+        title={translateMessage("common.cancel")}
         onPress={onClose}
         style={styles.button}
       />
       <AppButton
-        title={translate("rename.save")}
+        title={translateMessage("rename.save")}
         disabled={titleError !== null}
         onPress={saveTitle}
         style={styles.button}
@@ -52,13 +52,13 @@ export default function RenameSheet({ capture, onClose }) {
   );
   return (
     <BottomSheet
-      title={translate("capture.rename")}
+      title={translateMessage("capture.rename")}
       footer={footer}
       onClose={requestClose}
     >
       <View style={commonStyles.row}>
         <AppText variant="caption" style={commonStyles.fill}>
-          {translate("rename.label")}
+          {translateMessage("rename.label")}
         </AppText>
         <AppText
           variant="smallMeasurement"
@@ -66,7 +66,7 @@ export default function RenameSheet({ capture, onClose }) {
         >{`${countTitleLength(text)}/${MAX_TITLE_LENGTH}`}</AppText>
       </View>
       <AppInput
-        label={translate("rename.label")}
+        label={translateMessage("rename.label")}
         value={text}
         hasError={titleError !== null}
         autoFocus
@@ -81,7 +81,7 @@ export default function RenameSheet({ capture, onClose }) {
           accessibilityRole="alert"
           color={titleError ? colors.destructiveText : colors.emf}
         >
-          {translate(`rename.${messageKey}`)}
+          {translateMessage(`rename.${messageKey}`)}
         </AppText>
       )}
     </BottomSheet>

@@ -12,7 +12,7 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useIsSmallScreen } from "@/hooks/useIsSmallScreen";
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 
 const STATEMENTS = [
@@ -42,7 +42,7 @@ export default function FirstRunNotice() {
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={styles.hero}>
           <Image
-            alt={translate("onboarding.picture")}
+            alt={translateMessage("onboarding.picture")}
             source={require("../../../assets/images/onboarding.jpg")}
             contentPosition={{ top: "30%", left: "50%" }}
             style={StyleSheet.absoluteFill}
@@ -68,22 +68,22 @@ export default function FirstRunNotice() {
             isCompact
             style={styles.headline}
           >
-            {translate("onboarding.headline")}
+            {translateMessage("onboarding.headline")}
           </AppText>
           {STATEMENTS.map(({ key, icon, color }) => (
             <IconRow
               key={key}
               icon={isSmallScreen ? undefined : icon}
               iconColor={color}
-              title={translate(`onboarding.${key}Title`)}
-              hint={translate(`onboarding.${key}Body`)}
+              title={translateMessage(`onboarding.${key}Title`)}
+              hint={translateMessage(`onboarding.${key}Body`)}
               style={commonStyles.flushRow}
             />
           ))}
         </View>
       </ScrollView>
       <AppButton
-        title={translate("onboarding.continue")}
+        title={translateMessage("onboarding.continue")}
         isBusy={isRequesting}
         onPress={completeOnboarding}
         style={[

@@ -6,7 +6,7 @@ import Section from "@/components/common/Section";
 import BrandMark from "@/components/icons/BrandMark";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import appConfig from "../../../app.json";
 import LinkRow from "./LinkRow";
@@ -39,8 +39,8 @@ function renderTopic({ key, icon, color }) {
       key={key}
       icon={icon}
       iconColor={color}
-      title={translate(`about.${key}Title`)}
-      hint={translate(`about.${key}Body`)}
+      title={translateMessage(`about.${key}Title`)}
+      hint={translateMessage(`about.${key}Body`)}
       style={styles.topic}
     />
   );
@@ -48,26 +48,28 @@ function renderTopic({ key, icon, color }) {
 
 export default function AboutScreenContent() {
   return (
-    <ScrollScreen title={translate("about.title")}>
+    <ScrollScreen title={translateMessage("about.title")}>
       <View style={styles.introduction}>
         <BrandMark size={64} />
         <AppText variant="heading">Pareido</AppText>
         <AppText variant="caption">
-          {translate("about.version", { version: appConfig.expo.version })}
+          {translateMessage("about.version", {
+            version: appConfig.expo.version,
+          })}
         </AppText>
         <AppText style={commonStyles.centeredText}>
-          {translate("about.summary")}
+          {translateMessage("about.summary")}
         </AppText>
       </View>
-      <Section title={translate("about.privacy")}>
+      <Section title={translateMessage("about.privacy")}>
         {PRIVACY_TOPICS.map(renderTopic)}
       </Section>
-      <Section title={translate("about.howItWorks")}>
+      <Section title={translateMessage("about.howItWorks")}>
         {METHOD_TOPICS.map(renderTopic)}
         <LinkRow
           href="/settings/licences"
           icon="document-text-outline"
-          title={translate("about.licences")}
+          title={translateMessage("about.licences")}
         />
       </Section>
     </ScrollScreen>

@@ -1,20 +1,20 @@
 import Section from "@/components/common/Section";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import LinkRow from "./LinkRow";
 
 export default function AboutSection() {
   return (
-    <Section title={translate("about.title")}>
+    <Section title={translateMessage("about.title")}>
       <LinkRow
         href="/settings/about"
         icon="shield-checkmark-outline"
-        title={translate("about.link")}
-        hint={translate("onboarding.privacyTitle")}
+        title={translateMessage("about.link")}
+        hint={translateMessage("onboarding.privacyTitle")}
       />
       <LinkRow
         href="/settings/licences"
         icon="document-text-outline"
-        title={translate("about.licences")}
+        title={translateMessage("about.licences")}
       />
     </Section>
   );

@@ -8,7 +8,7 @@ import { ASPECTS } from "@/constants/captures";
 import sizes from "@/constants/sizes";
 import { useSetting } from "@/hooks/useSetting";
 import { formatAspect } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import SettingSwitch from "./SettingSwitch";
 
 export default function CaptureSection() {
@@ -19,12 +19,12 @@ export default function CaptureSection() {
     label: formatAspect(value),
   }));
   return (
-    <Section title={translate("settings.capture")}>
+    <Section title={translateMessage("settings.capture")}>
       <SettingSwitch name="soundEnabled" textKey="sound" icon="mic-outline" />
       <View style={styles.aspectRow}>
         <IconCircle name="crop-outline" />
         <AppText variant="row" style={styles.aspectTitle}>
-          {translate("settings.aspect")}
+          {translateMessage("settings.aspect")}
         </AppText>
         <PillGroup
           options={aspectOptions}

@@ -7,17 +7,17 @@ import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useSetting } from "@/hooks/useSetting";
 import { formatPercent } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 export default function DetectionSection() {
   const [threshold] = useSetting("threshold");
   return (
-    <Section title={translate("settings.detection")}>
+    <Section title={translateMessage("settings.detection")}>
       <View>
         <IconRow
           icon="body-outline"
-          title={translate("settings.threshold")}
-          hint={translate("settings.thresholdHint")}
+          title={translateMessage("settings.threshold")}
+          hint={translateMessage("settings.thresholdHint")}
           style={styles.titleRow}
         >
           <AppText variant="measurement" color={colors.primaryOnDark}>
@@ -27,10 +27,10 @@ export default function DetectionSection() {
         <ThresholdSlider style={styles.slider} />
         <View style={styles.scaleLabels}>
           <AppText variant="caption" isCompact>
-            {translate("settings.moreLocks")}
+            {translateMessage("settings.moreLocks")}
           </AppText>
           <AppText variant="caption" isCompact>
-            {translate("settings.fewerLocks")}
+            {translateMessage("settings.fewerLocks")}
           </AppText>
         </View>
       </View>

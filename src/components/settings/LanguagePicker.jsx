@@ -13,7 +13,7 @@ import sizes from "@/constants/sizes";
 import { useListPadding } from "@/hooks/useListPadding";
 import { useSetting } from "@/hooks/useSetting";
 import { searchLanguages } from "@/i18n/searchLanguages";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import { navigateBack } from "@/utils/navigation";
 
@@ -35,7 +35,7 @@ export default function LanguagePicker() {
         accessibilityRole="radio"
         aria-checked={code === selectedCode}
         title={LANGUAGE_ENDONYMS[code]}
-        hint={translate(`languages.${code}`)}
+        hint={translateMessage(`languages.${code}`)}
         onPress={() => selectLanguage(code)}
       >
         {code === selectedCode && (
@@ -47,10 +47,10 @@ export default function LanguagePicker() {
 
   return (
     <Screen>
-      <ScreenHeader title={translate("settings.wordLanguage")} />
+      <ScreenHeader title={translateMessage("settings.wordLanguage")} />
       <AppInput
-        label={translate("settings.searchLanguages")}
-        placeholder={translate("settings.searchLanguages")}
+        label={translateMessage("settings.searchLanguages")}
+        placeholder={translateMessage("settings.searchLanguages")}
         value={query}
         onChangeText={setQuery}
         autoCorrect={false}
@@ -62,8 +62,8 @@ export default function LanguagePicker() {
         {codes.length === 0 ? (
           <StatusPanel
             icon="search-outline"
-            title={translate("settings.noLanguagesTitle")}
-            body={translate("settings.noLanguagesBody")}
+            title={translateMessage("settings.noLanguagesTitle")}
+            body={translateMessage("settings.noLanguagesBody")}
           />
         ) : (
           <ScrollView

@@ -7,7 +7,7 @@ import Section from "@/components/common/Section";
 import Icon from "@/components/icons/Icon";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { LEFT_TO_RIGHT_STYLE } from "@/styles/direction.styles";
 import notices from "../../../assets/licences.json";
 
@@ -44,7 +44,7 @@ export default function LicenceList() {
   }
 
   return (
-    <ScrollScreen title={translate("about.licences")}>
+    <ScrollScreen title={translateMessage("about.licences")}>
       <Section>{notices.map(renderNotice)}</Section>
     </ScrollScreen>
   );

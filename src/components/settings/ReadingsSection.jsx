@@ -1,10 +1,10 @@
 import Section from "@/components/common/Section";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import SettingSwitch from "./SettingSwitch";
 
 export default function ReadingsSection() {
   return (
-    <Section title={translate("settings.readings")}>
+    <Section title={translateMessage("settings.readings")}>
       <SettingSwitch
         name="readingsOverlay"
         textKey="showReadings"

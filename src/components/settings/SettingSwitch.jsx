@@ -1,6 +1,6 @@
 import SwitchRow from "@/components/common/SwitchRow";
 import { useSetting } from "@/hooks/useSetting";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 
 /** A switch for the boolean setting `name`. Its texts are `settings.<textKey>` and `settings.<textKey>Hint`. */
 export default function SettingSwitch({ name, icon, textKey = name }) {
@@ -8,8 +8,8 @@ export default function SettingSwitch({ name, icon, textKey = name }) {
   return (
     <SwitchRow
       icon={icon}
-      title={translate(`settings.${textKey}`)}
-      hint={translate(`settings.${textKey}Hint`)}
+      title={translateMessage(`settings.${textKey}`)}
+      hint={translateMessage(`settings.${textKey}Hint`)}
       value={value}
       onChange={setValue}
     />

@@ -7,7 +7,7 @@ import { MISSING_VALUE } from "@/constants/overlay";
 import { useServices } from "@/hooks/useServices";
 import { useStorageUsage } from "@/hooks/useStorageUsage";
 import { formatBytes } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import SettingSwitch from "./SettingSwitch";
 
 function UsageRow({ icon, title, byteCount }) {
@@ -26,32 +26,32 @@ export default function StorageSection({ onOpenSheet }) {
 
   function confirmRemoval() {
     onOpenSheet(ConfirmSheet, {
-      title: translate("settings.removeOriginalsTitle"),
-      body: translate("settings.removeOriginalsBody", {
+      title: translateMessage("settings.removeOriginalsTitle"),
+      body: translateMessage("settings.removeOriginalsBody", {
         size: formatBytes(usage.removableBytes),
       }),
-      confirmTitle: translate("settings.remove"),
+      confirmTitle: translateMessage("settings.remove"),
       onConfirm: captureActions.removeOriginals,
     });
   }
 
   return (
-    <Section title={translate("settings.storage")}>
+    <Section title={translateMessage("settings.storage")}>
       <UsageRow
         icon="images-outline"
-        title={translate("settings.captures")}
+        title={translateMessage("settings.captures")}
         byteCount={usage?.mediaBytes}
       />
       <UsageRow
         icon="film-outline"
-        title={translate("settings.originals")}
+        title={translateMessage("settings.originals")}
         byteCount={usage?.sourceBytes}
       />
       <SettingSwitch name="keepOriginals" icon="archive-outline" />
       <IconRow
         icon="trash-outline"
         iconColor={colors.destructiveText}
-        title={translate("settings.removeOriginals")}
+        title={translateMessage("settings.removeOriginals")}
         titleColor={colors.destructiveText}
         disabled={!usage?.removableBytes}
         onPress={confirmRemoval}

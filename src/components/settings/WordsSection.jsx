@@ -1,14 +1,14 @@
 import Section from "@/components/common/Section";
 import { LANGUAGE_ENDONYMS } from "@/constants/languages";
 import { useSetting } from "@/hooks/useSetting";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import LinkRow from "./LinkRow";
 import SettingSwitch from "./SettingSwitch";
 
 export default function WordsSection() {
   const [language] = useSetting("wordLanguage");
   return (
-    <Section title={translate("settings.words")}>
+    <Section title={translateMessage("settings.words")}>
       <SettingSwitch
         name="wordsEnabled"
         textKey="showWords"
@@ -17,7 +17,7 @@ export default function WordsSection() {
       <LinkRow
         href="/settings/language"
         icon="language-outline"
-        title={translate("settings.wordLanguage")}
+        title={translateMessage("settings.wordLanguage")}
         hint={LANGUAGE_ENDONYMS[language]}
       />
     </Section>

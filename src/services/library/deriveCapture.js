@@ -1,4 +1,4 @@
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { getCapturePaths } from "@/repositories/paths";
 import { createTemporaryDirectory } from "@/repositories/temporaryFiles";
 import { reportWriteFailure } from "@/services/diskSpace";
@@ -66,7 +66,10 @@ export function createLockClip(services, parent, lock) {
   const endMs = Math.min(parent.durationMs, lock.endT + CLIP_MARGIN_MS);
   return deriveCapture(services, parent, {
     fields: {
-      title: appendTitleSuffix(parent.title, translate("capture.clipSuffix")),
+      title: appendTitleSuffix(
+        parent.title,
+        translateMessage("capture.clipSuffix"),
+      ),
       durationMs: endMs - startMs,
       logOffsetMs: parent.logOffsetMs + startMs,
     },
@@ -99,7 +102,10 @@ export function createReexport(
   if (!hasWords) overlayOverrides.word = null;
   return deriveCapture(services, parent, {
     fields: {
-      title: appendTitleSuffix(parent.title, translate("capture.exportSuffix")),
+      title: appendTitleSuffix(
+        parent.title,
+        translateMessage("capture.exportSuffix"),
+      ),
       look: look ?? parent.look,
       overlayOverrides,
     },

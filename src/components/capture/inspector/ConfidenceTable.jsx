@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/common/AppText";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import commonStyles from "@/styles/common.styles";
 import { floorPercent, toPercent } from "@/utils/numbers";
 
@@ -49,10 +49,13 @@ function ConfidenceBar({ label, confidence, threshold }) {
 }
 
 export default function ConfidenceTable({ joints, threshold }) {
-  const sideNames = [translate("inspector.left"), translate("inspector.right")];
+  const sideNames = [
+    translateMessage("inspector.left"),
+    translateMessage("inspector.right"),
+  ];
 
   function renderRow([name, jointIndices]) {
-    const jointName = translate(`inspector.joints.${name}`);
+    const jointName = translateMessage(`inspector.joints.${name}`);
     const isPaired = jointIndices.length === 2;
     return (
       <View key={name} style={styles.row}>
@@ -78,7 +81,7 @@ export default function ConfidenceTable({ joints, threshold }) {
     <View>
       <View aria-hidden style={styles.row}>
         <AppText variant="caption" isCompact style={styles.nameColumn}>
-          {translate("inspector.joint")}
+          {translateMessage("inspector.joint")}
         </AppText>
         {sideNames.map((sideName) => (
           <AppText

@@ -5,7 +5,7 @@ import StoredImage from "@/components/common/StoredImage";
 import colors from "@/constants/colors";
 import sizes from "@/constants/sizes";
 import { useCaptureData } from "@/hooks/useCaptureData";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { loadCleanFrame } from "@/services/library/videoFrames";
 import commonStyles from "@/styles/common.styles";
 import PendingData from "../PendingData";
@@ -52,19 +52,19 @@ export default function FrameComparison({ capture, inspection }) {
   return (
     <View style={styles.frames}>
       <LabelledFrame
-        label={translate("inspector.cleanFrame")}
+        label={translateMessage("inspector.cleanFrame")}
         aspectRatio={sourceRatio}
       >
         {image}
         {status !== "ready" && <PendingData status={status} />}
         {status === "ready" && !framePath && (
           <AppText variant="caption" style={commonStyles.emptyText}>
-            {translate("inspector.originalRemoved")}
+            {translateMessage("inspector.originalRemoved")}
           </AppText>
         )}
       </LabelledFrame>
       <LabelledFrame
-        label={translate("inspector.figureTitle")}
+        label={translateMessage("inspector.figureTitle")}
         aspectRatio={sourceRatio}
       >
         {image}

@@ -3,14 +3,14 @@ import AppText from "@/components/common/AppText";
 import colors from "@/constants/colors";
 import { countJointsAbove } from "@/detection/qualification";
 import { formatPercent } from "@/i18n/formatValues";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { formatPoseValues } from "@/overlay/formatOverlayText";
 import commonStyles from "@/styles/common.styles";
 import { floorPercent, toPercent } from "@/utils/numbers";
 
 export default function InspectionSummary({ inspection }) {
   const { pose, person, threshold, maxThreshold, lock } = inspection;
-  const summary = translate(
+  const summary = translateMessage(
     lock ? "inspector.lockSummary" : "inspector.photoSummary",
     {
       joints: countJointsAbove(person, threshold),
@@ -32,7 +32,7 @@ export default function InspectionSummary({ inspection }) {
             <AppText
               variant="smallMeasurement"
               isCompact
-            >{`${translate(`overlay.${name}`)} ${text}`}</AppText>
+            >{`${translateMessage(`overlay.${name}`)} ${text}`}</AppText>
           </View>
         ))}
       </View>

@@ -3,7 +3,7 @@ import AppText from "@/components/common/AppText";
 import BottomSheet from "@/components/modals/BottomSheet";
 import { useCaptureData } from "@/hooks/useCaptureData";
 import { useServices } from "@/hooks/useServices";
-import { translate } from "@/i18n/translate";
+import { translateMessage } from "@/i18n/translate";
 import { inspectLock, inspectPhoto } from "@/services/library/inspectCapture";
 import commonStyles from "@/styles/common.styles";
 import PendingData from "../PendingData";
@@ -31,12 +31,12 @@ export default function InspectorSheet({ capture, lockReference, onClose }) {
     <>
       {!hasOriginal && (
         <AppText variant="caption" style={commonStyles.centeredText}>
-          {translate("capture.needsOriginal")}
+          {translateMessage("capture.needsOriginal")}
         </AppText>
       )}
       <AppButton
         icon="cut-outline"
-        title={translate("inspector.saveClip")}
+        title={translateMessage("inspector.saveClip")}
         disabled={!hasOriginal}
         onPress={saveClip}
       />
@@ -44,7 +44,7 @@ export default function InspectorSheet({ capture, lockReference, onClose }) {
   );
   return (
     <BottomSheet
-      title={translate(
+      title={translateMessage(
         isLocked ? "inspector.lockTitle" : "inspector.figureTitle",
       )}
       footer={footer}

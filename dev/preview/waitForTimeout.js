@@ -1,2 +1,2 @@
-export const sleep = (durationMs) =>
+export const waitForTimeout = (durationMs) =>
   new Promise((resolve) => setTimeout(resolve, durationMs));

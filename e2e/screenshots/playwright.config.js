@@ -26,6 +26,7 @@ const VARIANTS = {
 module.exports = defineConfig({
   ...baseConfig,
   testDir: __dirname,
+  workers: 1,
   timeout: 300_000,
   projects: [
     { name: "library", testMatch: "library.setup.js", use: MEDIUM_PHONE },

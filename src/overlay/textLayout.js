@@ -13,7 +13,7 @@ const LINE_HEIGHT_EM = 1.4;
 const BALANCE_STEP = 12;
 
 /** Returns font families in fallback order. The language's own comes first and selects its Han variants. */
-export function getFontFamilies(family, language) {
+function getFontFamilies(family, language) {
   "worklet";
   const fallbackFamily =
     family === PANEL_FONT_FAMILY ? WORD_FONT_FAMILY : PANEL_FONT_FAMILY;

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { EMPTY_BASELINE, updateBaseline } from "@/readings/baseline";
 import { computeEnergy, computeReading } from "@/readings/computeReading";
 

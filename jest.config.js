@@ -1,3 +1,7 @@
+const { availableParallelism } = require("node:os");
+
+const MAX_WORKER_COUNT = 4;
+
 const sharedConfig = {
   roots: ["<rootDir>/tests"],
   testEnvironment: "./tests/support/canvasKitEnvironment.js",
@@ -25,6 +29,8 @@ const routeConfig = {
 // Only adapters and routes depend on the platform; the other tests run once.
 module.exports = {
   testTimeout: 60000,
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   projects: [
     {
       ...sharedConfig,

@@ -71,7 +71,7 @@ export default function Toast({ toast }) {
               {action.title}
             </AppText>
           )}
-        </View>{" "}
+        </View>
       </AppPressable>
     </Animated.View>
   );

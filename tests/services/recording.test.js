@@ -106,22 +106,25 @@ test("recording is refused on a nearly full disk", async () => {
   ]);
 });
 
-test("a recorder error keeps a file that is playable", async () => {
-  const app = await createServiceDriver();
-  await app.startRecording();
-  const sourcePath = app.adapters.files
-    .listFilePaths()
-    .find((path) => path.includes("/source/"));
-  app.adapters.files.writeBytes(
-    sourcePath,
-    await createFakeMp4({ durationMs: 4000 }),
-  );
-  app.adapters.camera.failRecording(new Error("capture/insufficient-storage"));
-  await advanceTime();
-  expect(app.listCaptures()).toMatchObject([
-    { status: "ready", durationMs: 4000 },
-  ]);
-});
+test.each(["capture/insufficient-storage", "capture/no-data"])(
+  "the recorder error %s keeps a file that is playable",
+  async (code) => {
+    const app = await createServiceDriver();
+    await app.startRecording();
+    const sourcePath = app.adapters.files
+      .listFilePaths()
+      .find((path) => path.includes("/source/"));
+    app.adapters.files.writeBytes(
+      sourcePath,
+      await createFakeMp4({ durationMs: 4000 }),
+    );
+    app.adapters.camera.failRecording({ code });
+    await advanceTime();
+    expect(app.listCaptures()).toMatchObject([
+      { status: "ready", durationMs: 4000 },
+    ]);
+  },
+);
 
 test("a recorder error leaves nothing of an unplayable file", async () => {
   const app = await createServiceDriver();

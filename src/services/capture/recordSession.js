@@ -78,20 +78,19 @@ export function recordSession(services, { captureId, startT, stopRecording }) {
   }
 
   async function handleRecorderError({ code }) {
-    if (code === "capture/no-data") {
-      await library.discardCapture(captureId);
-      return;
-    }
     // An unmounted camera may still finalise its file, and a source that cannot be listed may be playable.
     const shouldKeep =
       code === "system/view-not-found" ||
       (await hasPlayableSource().catch(() => true));
-    await reportWriteFailure(
-      services,
-      shouldKeep ? "toasts.recordingStopped" : "toasts.recordingFailed",
-    );
-    if (shouldKeep) enqueueRecording();
-    else await library.discardCapture(captureId);
+    if (shouldKeep) {
+      await reportWriteFailure(services, "toasts.recordingStopped");
+      enqueueRecording();
+      return;
+    }
+    // A stop before the first frame is not a failure.
+    if (code !== "capture/no-data")
+      await reportWriteFailure(services, "toasts.recordingFailed");
+    await library.discardCapture(captureId);
   }
 
   // Android stops JavaScript timers in the background, so nothing on this path may wait for one.

@@ -17,7 +17,8 @@ export function createFakeLifecycle() {
   const store = createStore(true);
   return {
     isActive: store.getState,
-    subscribe: (listener) => store.subscribe((isActive) => listener(isActive)),
+    addListener: (listener) =>
+      store.subscribe((isActive) => listener(isActive)),
 
     setActive: store.setState,
   };
@@ -54,7 +55,7 @@ export function createFakePermissions(initialStatuses) {
 export function createFakeSensors() {
   const listeners = new Set();
   return {
-    subscribe(listener) {
+    addListener(listener) {
       listeners.add(listener);
       return () => {
         listeners.delete(listener);

@@ -9,7 +9,7 @@ export function isActive() {
   return isActiveState(AppState.currentState);
 }
 
-export function subscribe(listener) {
+export function addListener(listener) {
   const subscription = AppState.addEventListener("change", (appState) =>
     listener(isActiveState(appState)),
   );

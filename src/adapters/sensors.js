@@ -12,7 +12,7 @@ function isUncalibratedField(name, { x, y, z }) {
   return name === "magnetometer" && x === 0 && y === 0 && z === 0;
 }
 
-export function subscribe(listener) {
+export function addListener(listener) {
   const subscriptions = Object.entries(SENSORS).map(([name, sensor]) => {
     sensor.setUpdateInterval(SAMPLE_INTERVAL_MS);
     return sensor.addListener(({ x, y, z }) => {

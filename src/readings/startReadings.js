@@ -12,7 +12,7 @@ export function startReadings({ sensors, getTimeMs, onReading }) {
   };
   let baseline = EMPTY_BASELINE;
 
-  const unsubscribeSensors = sensors.subscribe((name, vector) => {
+  const unsubscribeSensors = sensors.addListener((name, vector) => {
     magnitudes[name] = computeMagnitude(vector);
   });
   const intervalId = setInterval(() => {

@@ -34,7 +34,7 @@ export function createPermissionService({ adapters }) {
     return permissions.openSettings().catch(() => {});
   }
 
-  lifecycle.subscribe((isActive) => {
+  lifecycle.addListener((isActive) => {
     if (isActive) refreshPermissions();
   });
 

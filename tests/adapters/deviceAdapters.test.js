@@ -10,9 +10,9 @@ const { files, lifecycle, permissions } = adapters;
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-function subscribeMock(adapter) {
+function addMockListener(adapter) {
   const listener = jest.fn();
-  adapter.subscribe(listener);
+  adapter.addListener(listener);
   return listener;
 }
 
@@ -47,7 +47,7 @@ describe("permissions", () => {
 
 describe("lifecycle", () => {
   test("reports both inactive and background as not active", () => {
-    const listener = subscribeMock(lifecycle);
+    const listener = addMockListener(lifecycle);
     ["inactive", "background", "active"].forEach(setAppState);
     expect(listener.mock.calls.flat()).toEqual([false, false, true]);
   });
@@ -60,7 +60,7 @@ describe("lifecycle", () => {
 
 describe("sensors", () => {
   test("names each sample after its sensor", () => {
-    const listener = subscribeMock(adapters.sensors);
+    const listener = addMockListener(adapters.sensors);
     sensors.Magnetometer.emitSample({ x: 20, y: 0, z: -40 });
     sensors.Accelerometer.emitSample({ x: 0, y: -1, z: 0 });
     sensors.Gyroscope.emitSample({ x: 0, y: 0, z: 0 });
@@ -72,20 +72,20 @@ describe("sensors", () => {
   });
 
   test("drops the all-zero field of an uncalibrated magnetometer", () => {
-    const listener = subscribeMock(adapters.sensors);
+    const listener = addMockListener(adapters.sensors);
     sensors.Magnetometer.emitSample({ x: 0, y: 0, z: 0 });
     expect(listener).not.toHaveBeenCalled();
   });
 
   test("samples at 10 Hz", () => {
-    subscribeMock(adapters.sensors);
+    addMockListener(adapters.sensors);
     expect(Object.values(sensors).map((sensor) => sensor.intervalMs)).toEqual([
       100, 100, 100,
     ]);
   });
 
   test("unsubscribing stops every sensor", () => {
-    const unsubscribe = adapters.sensors.subscribe(() => {});
+    const unsubscribe = adapters.sensors.addListener(() => {});
     unsubscribe();
     expect(
       Object.values(sensors).map((sensor) => sensor.listeners.size),

@@ -68,7 +68,7 @@ export function createCameraService({ adapters, permissions }) {
     });
   }
 
-  adapters.lifecycle.subscribe(updateRunning);
+  adapters.lifecycle.addListener(updateRunning);
   permissions.store.subscribe(updateRunning);
 
   return {

@@ -18,7 +18,7 @@ export function createProcessingService({
   const jobs = new Map();
   const sessionWriters = new Map();
 
-  adapters.lifecycle.subscribe((isActive) => {
+  adapters.lifecycle.addListener((isActive) => {
     isActiveStore.setState(isActive);
     if (!isActive) jobs.forEach((job) => job.controller?.abort());
   });

@@ -20,8 +20,8 @@ jest.mock("react-native-reanimated/mock", () => {
     useAnimatedStyle(computeStyle) {
       const style = {};
       for (const name of Object.keys(computeStyle())) {
-        const get = () => computeStyle()[name];
-        Object.defineProperty(style, name, { enumerable: true, get });
+        const getValue = () => computeStyle()[name];
+        Object.defineProperty(style, name, { enumerable: true, get: getValue });
       }
       return style;
     },

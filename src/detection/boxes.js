@@ -1,9 +1,5 @@
 // A box is { x, y, w, h }. Units are image pixels until normalizeBox is applied.
-
-export function clampValue(value, min, max) {
-  "worklet";
-  return Math.min(Math.max(value, min), max);
-}
+import { clampNumber } from "@/utils/numbers";
 
 export function computeArea(box) {
   "worklet";
@@ -33,10 +29,10 @@ export function expandToRatio(box, ratio) {
 /** Returns the part of `box` inside `bounds`, which has zero area when they are disjoint. */
 export function clipBox(box, bounds) {
   "worklet";
-  const x = clampValue(box.x, bounds.x, bounds.x + bounds.w);
-  const y = clampValue(box.y, bounds.y, bounds.y + bounds.h);
-  const right = clampValue(box.x + box.w, x, bounds.x + bounds.w);
-  const bottom = clampValue(box.y + box.h, y, bounds.y + bounds.h);
+  const x = clampNumber(box.x, bounds.x, bounds.x + bounds.w);
+  const y = clampNumber(box.y, bounds.y, bounds.y + bounds.h);
+  const right = clampNumber(box.x + box.w, x, bounds.x + bounds.w);
+  const bottom = clampNumber(box.y + box.h, y, bounds.y + bounds.h);
   return { x, y, w: right - x, h: bottom - y };
 }
 

@@ -1,4 +1,5 @@
-import { clampValue, computeVisibleCrop } from "@/detection/boxes";
+import { computeVisibleCrop } from "@/detection/boxes";
+import { clampNumber } from "@/utils/numbers";
 
 const BRIGHTNESS_GRID_SIZE = 24;
 const LOW_LIGHT_BRIGHTNESS = 50;
@@ -26,7 +27,7 @@ function measureBrightness(pixels, width, crop) {
 export function computeGain(brightness) {
   "worklet";
   if (brightness >= LOW_LIGHT_BRIGHTNESS) return 1;
-  return clampValue(TARGET_BRIGHTNESS / brightness, 1, MAX_GAIN);
+  return clampNumber(TARGET_BRIGHTNESS / brightness, 1, MAX_GAIN);
 }
 
 /**

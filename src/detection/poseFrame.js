@@ -1,12 +1,13 @@
-import { clampValue, normalizeBox } from "@/detection/boxes";
+import { normalizeBox } from "@/detection/boxes";
+import { clampNumber } from "@/utils/numbers";
 
 function normalizeJoints(joints, image) {
   "worklet";
   // The model can locate a joint in the letterbox, outside the image.
   return joints.map(({ name, x, y, confidence }) => ({
     name,
-    x: clampValue(x / image.width, 0, 1),
-    y: clampValue(y / image.height, 0, 1),
+    x: clampNumber(x / image.width, 0, 1),
+    y: clampNumber(y / image.height, 0, 1),
     confidence,
   }));
 }

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 import { readSessionEvents } from "@/repositories/sessionLogRepository";
 import { buildLogRows } from "@/sessionLog/buildLogRows";
 import { listLogMinutes } from "@/sessionLog/logTime";
+import { clampNumber } from "@/utils/numbers";
 import { useServices } from "./useServices";
 
 const PAGE_ROW_COUNT = 30;
@@ -29,9 +30,10 @@ export function useSessionLog(capture, filter) {
     if (!isLoading) return undefined;
     let isCurrent = true;
     // Batches grow, so that a rare kind is found in a long log with few renders.
-    const batchSize = Math.min(
+    const batchSize = clampNumber(
+      minuteCount,
+      MIN_BATCH_MINUTES,
       MAX_BATCH_MINUTES,
-      Math.max(MIN_BATCH_MINUTES, minuteCount),
     );
     const minutes = listLogMinutes(capture).slice(
       minuteCount,

@@ -29,3 +29,9 @@ export function findRange(values) {
 export function floorPercent(fraction) {
   return Math.floor(fraction * 100 + ROUNDING_EPSILON);
 }
+
+/** Frames with 4:2:0 chroma need even dimensions and offsets. */
+export function floorToEven(value) {
+  "worklet";
+  return 2 * Math.floor(value / 2);
+}

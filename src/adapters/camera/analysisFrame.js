@@ -1,5 +1,6 @@
 import { AlphaType, ColorType } from "@shopify/react-native-skia";
 import { Platform } from "react-native";
+import { floorToEven } from "@/utils/numbers";
 
 const ANALYSIS_HEIGHT = 960;
 
@@ -16,11 +17,6 @@ const RGBA_PIXEL_FORMAT = Platform.select({ ios: "rgba", android: "abgr" });
 
 // Both platforms mirror the front preview, but only iOS also mirrors its analysis buffers.
 const IS_FRONT_BUFFER_MIRRORED = Platform.OS === "ios";
-
-function floorToEven(value) {
-  "worklet";
-  return 2 * Math.floor(value / 2);
-}
 
 function createImageInfo(width, height) {
   "worklet";

@@ -1,3 +1,5 @@
+import { clampNumber } from "@/utils/numbers";
+
 /** Devices report digital zoom factors above 100, which leave too few pixels to detect anything. */
 const MAX_ZOOM = 10;
 
@@ -22,5 +24,5 @@ export function getCapabilities(device, canFlip) {
 /** Converts `zoom`, relative to the main lens, to a factor within the range of `device`. */
 export function getDeviceZoom(device, zoom) {
   const { minZoom, maxZoom } = getZoomRange(device);
-  return Math.min(Math.max(zoom, minZoom), maxZoom) * device.neutralZoom;
+  return clampNumber(zoom, minZoom, maxZoom) * device.neutralZoom;
 }

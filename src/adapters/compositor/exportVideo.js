@@ -1,4 +1,5 @@
 import { createSynchronizable } from "react-native-worklets";
+import { createSerialQueue } from "@/utils/createSerialQueue";
 import { deleteEntry } from "../files";
 import { getAbsolutePath } from "../paths";
 import { createWorker } from "./createWorker";
@@ -11,7 +12,7 @@ const CANCEL_TIMEOUT_MS = 5000;
 const worker = createWorker("video-export");
 
 // The worker holds one suspended export at a time.
-let queueTail = Promise.resolve();
+const enqueueTask = createSerialQueue();
 
 async function runExport(job, readTrackChunk, inputs) {
   // AVAssetWriter does not overwrite a file.
@@ -67,7 +68,7 @@ export function exportVideo(job, { readTrackChunk, onProgress }) {
 
   const result = new Promise((resolve, reject) => {
     resolveResult = resolve;
-    queueTail = queueTail.then(runUnlessCancelled).then(resolve, reject);
+    enqueueTask(runUnlessCancelled).then(resolve, reject);
   });
 
   function cancelExport() {

@@ -7,6 +7,17 @@ import { appendTitleSuffix } from "@/utils/titles";
 import { copyClipLog, copyTrack, copyWholeLog } from "./copySessionData";
 
 const CLIP_MARGIN_MS = 3000;
+const INHERITED_FIELD_NAMES = [
+  "kind",
+  "look",
+  "aspect",
+  "aspectRatio",
+  "durationMs",
+  "peakForm",
+  "sourceStartMs",
+  "logOffsetMs",
+  "overlayOverrides",
+];
 
 /**
  * Creates a capture from `parent` that owns its source, track and log, so either can be deleted alone.
@@ -18,28 +29,9 @@ async function deriveCapture(
   { fields, sourceName, writeContent },
 ) {
   const { adapters, library, processing, toasts } = services;
-  const {
-    kind,
-    look,
-    aspect,
-    aspectRatio,
-    durationMs,
-    peakForm,
-    sourceStartMs,
-    logOffsetMs,
-    overlayOverrides,
-  } = parent;
-  const inheritedFields = {
-    kind,
-    look,
-    aspect,
-    aspectRatio,
-    durationMs,
-    peakForm,
-    sourceStartMs,
-    logOffsetMs,
-    overlayOverrides,
-  };
+  const inheritedFields = Object.fromEntries(
+    INHERITED_FIELD_NAMES.map((name) => [name, parent[name]]),
+  );
   toasts.showToast("common.processing");
 
   let capture = null;

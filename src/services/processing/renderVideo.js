@@ -7,16 +7,11 @@ import {
 import { copyAudioTrack } from "@/services/media/copyAudioTrack";
 import { probeVideo } from "@/services/media/probeVideo";
 import { getLockMidpoint } from "@/sessionLog/summarizeEvents";
-import { clampNumber } from "@/utils/numbers";
+import { clampNumber, floorToEven } from "@/utils/numbers";
 import { exportFrames } from "./exportFrames";
 
 const MIN_FRAME_RATE = 10;
 const MAX_FRAME_RATE = 30;
-
-// H.264 with 4:2:0 chroma needs even dimensions.
-function floorToEven(value) {
-  return value - (value % 2);
-}
 
 function buildVideoJob(capture, source, outputPath) {
   const { width, height } = computeCropSize(source, capture.aspectRatio);

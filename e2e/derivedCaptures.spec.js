@@ -5,11 +5,7 @@ const {
   tapRadio,
   tapSwitch,
 } = require("./support/controls");
-const {
-  decodeImage,
-  decodeVideoFrame,
-  probeVideo,
-} = require("./support/media");
+const { decodeImage, probeVideo } = require("./support/media");
 const {
   REGIONS,
   computeDifference,
@@ -55,12 +51,8 @@ test("a clip holds the picture, sound and log from 3 s before its lock to 3 s af
   const locks = await app.listEvents(clip, "lock");
   expect(locks.map(({ form }) => form)).toEqual([6300, 8800, 5500]);
   expect(locks[1].t).toBe(CLIP_MARGIN_MS);
-  const frameBeforeLock = await decodeVideoFrame(
-    page,
-    clip,
-    CLIP_MARGIN_MS - 50,
-  );
-  const frameDuringLock = await decodeVideoFrame(page, clip, durationMs / 2);
+  const frameBeforeLock = await app.readVideoFrame(clip, CLIP_MARGIN_MS - 50);
+  const frameDuringLock = await app.readVideoFrame(clip, durationMs / 2);
   expect(countPixels(frameBeforeLock, FIGURE_REGION, isLockColor)).toBe(0);
   expect(
     countPixels(frameDuringLock, FIGURE_REGION, isLockColor),
@@ -80,10 +72,10 @@ test("Export again without the overlay gives a clean video with the same log", a
   await tapButton(page, "Export");
 
   const [copy] = await app.waitForCaptures(3);
-  const frame = await decodeVideoFrame(page, copy, timeMs);
+  const frame = await app.readVideoFrame(copy, timeMs);
   expect(
     countPixels(
-      await decodeVideoFrame(page, library.video, timeMs),
+      await app.readVideoFrame(library.video, timeMs),
       FIGURE_REGION,
       isLockColor,
     ),

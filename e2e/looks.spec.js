@@ -5,7 +5,7 @@ const {
 } = require("./support/camera");
 const { tapButton, tapRadio } = require("./support/controls");
 const { expect, test } = require("./support/fixtures");
-const { decodeImage, decodeVideoFrame } = require("./support/media");
+const { decodeImage } = require("./support/media");
 const {
   computeDifference,
   countDrawnJoints,
@@ -79,7 +79,7 @@ for (const { aspect, photoWidth, videoWidth } of ASPECTS) {
         const photo = await decodeImage(
           await app.readFile(photos[index].filePath),
         );
-        const frame = await decodeVideoFrame(page, video, marks[index].t);
+        const frame = await app.readVideoFrame(video, marks[index].t);
         expect(photo).toMatchObject({ width: photoWidth, height: 1440 });
         expect(frame).toMatchObject({ width: videoWidth, height: 720 });
 

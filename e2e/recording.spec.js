@@ -13,7 +13,7 @@ const {
   tapSwitch,
 } = require("./support/controls");
 const { expect, test } = require("./support/fixtures");
-const { decodeVideoFrame, probeVideo } = require("./support/media");
+const { probeVideo } = require("./support/media");
 const {
   REGIONS,
   countDrawnJoints,
@@ -40,7 +40,7 @@ test("acceptance 11: with sound off there is no microphone prompt and no audio t
     videoCodec: "avc",
     audioCodec: null,
   });
-  const frame = await decodeVideoFrame(page, capture, 500);
+  const frame = await app.readVideoFrame(capture, 500);
   expect(countDrawnJoints(frame, joints)).toBe(17);
   expect(countPixels(frame, REGIONS.emfValue, isEmfColor)).toBeGreaterThan(20);
 });
@@ -86,7 +86,7 @@ test("Retry finishes a video whose processing a reload interrupted", async ({
   await app.setOptions({ export: "working" });
   await tapButton(page, /^Retry/);
 
-  const frame = await decodeVideoFrame(page, await app.waitForCapture(), 500);
+  const frame = await app.readVideoFrame(await app.waitForCapture(), 500);
   expect(countDrawnJoints(frame, joints)).toBe(17);
 });
 

@@ -11,7 +11,6 @@ const {
   tapSwitch,
 } = require("./support/controls");
 const { expect, test } = require("./support/fixtures");
-const { decodeVideoFrame } = require("./support/media");
 const { REGIONS, countPixels, isWhite } = require("./support/pixels");
 
 const JAPANESE_TEXT = /[\u3000-\u30ff\u4e00-\u9fff]+/;
@@ -81,11 +80,9 @@ test("acceptance 8: a 60 s recording has 3–6 Japanese words, drawn into the vi
   const [{ t, word }] = words
     .filter((event) => event.t > 500 && event.t < RECORDING_MS - 1000)
     .sort((first, second) => first.word.length - second.word.length);
+  expect(measureWordLength(await app.readVideoFrame(capture, t - 500))).toBe(0);
   expect(
-    measureWordLength(await decodeVideoFrame(page, capture, t - 500)),
-  ).toBe(0);
-  expect(
-    measureWordLength(await decodeVideoFrame(page, capture, t + 500)),
+    measureWordLength(await app.readVideoFrame(capture, t + 500)),
     word,
   ).toBe(word.length);
 });

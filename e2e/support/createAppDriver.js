@@ -1,4 +1,5 @@
 const { expect } = require("@playwright/test");
+const { decodeVideoFrame } = require("./media");
 const { decodeSessionEvents } = require("./sessionEvents");
 
 const PROCESSING_POLL = { intervals: [200], timeout: 300_000 };
@@ -26,9 +27,19 @@ function createAppDriver(page) {
       .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
   }
 
+  /** Resolves with a Buffer. */
+  async function readFile(filePath) {
+    const bytes = await page.evaluate(
+      (path) => window.preview.adapters.files.readBytes(path),
+      filePath,
+    );
+    return Buffer.from(bytes);
+  }
+
   return {
     listCaptures,
     listFilePaths,
+    readFile,
     readStoredValues,
 
     /** Opens `path` past the first-run notice. Other fields are the options in docs/preview.md. */
@@ -90,14 +101,9 @@ function createAppDriver(page) {
       );
     },
 
-    /** Resolves with a Buffer. */
-    async readFile(filePath) {
-      const bytes = await page.evaluate(
-        (path) => window.preview.adapters.files.readBytes(path),
-        filePath,
-      );
-      return Buffer.from(bytes);
-    },
+    /** Resolves with the decoded frame of the composited video `capture` at `timeMs`. */
+    readVideoFrame: async (capture, timeMs) =>
+      decodeVideoFrame(page, await readFile(capture.filePath), timeMs),
 
     writeFile: (filePath, buffer) =>
       page.evaluate(

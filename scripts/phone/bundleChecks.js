@@ -2,7 +2,7 @@ const assert = require("node:assert/strict");
 const { createHash } = require("node:crypto");
 const fs = require("node:fs");
 const path = require("node:path");
-const { PROJECT_ROOT } = require("./expoCli");
+const { HAS_HERMES_COMPILER, PROJECT_ROOT } = require("./expoCli");
 
 const HERMES_MAGIC = "c61fbc03c103191f";
 const MODEL_NAMES = [
@@ -32,8 +32,10 @@ function createBundleChecks(exportDirectory, platform) {
   const { sources } = JSON.parse(readFile(`${bundle}.map`));
 
   return {
-    "is Hermes bytecode": () =>
-      assert.equal(readFile(bundle).toString("hex", 0, 8), HERMES_MAGIC),
+    ...(HAS_HERMES_COMPILER && {
+      "is Hermes bytecode": () =>
+        assert.equal(readFile(bundle).toString("hex", 0, 8), HERMES_MAGIC),
+    }),
 
     "has exactly the three models": () => {
       const hashes = assets

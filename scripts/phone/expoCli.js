@@ -3,6 +3,9 @@ const fs = require("node:fs");
 const path = require("node:path");
 
 const PROJECT_ROOT = path.join(__dirname, "../..");
+// On Linux, the Hermes compiler is published for x86-64 only.
+const HAS_HERMES_COMPILER =
+  process.platform !== "linux" || process.arch === "x64";
 const PREBUILD_INPUTS = [
   "app.config.js",
   "app.json",
@@ -59,6 +62,7 @@ function exportBundles(outputDirectory) {
     "--output-dir",
     outputDirectory,
   ];
+  if (!HAS_HERMES_COMPILER) options.push("--no-bytecode");
   runExpoScript("cli", ["export", ...options], PROJECT_ROOT);
 }
 
@@ -84,6 +88,7 @@ function listAndroidLibraries() {
 }
 
 module.exports = {
+  HAS_HERMES_COMPILER,
   PROJECT_ROOT,
   exportBundles,
   listAndroidLibraries,
